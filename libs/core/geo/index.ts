@@ -1,0 +1,2 @@
+export { normalizeDegrees, toDegrees, toRadians } from './angles';
+export { calculateDistanceKm, type Position } from './distance';

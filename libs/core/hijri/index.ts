@@ -1,0 +1,8 @@
+export {
+  addHijriMonths,
+  convertFromHijri,
+  convertToHijri,
+  getHijriMonthLength,
+  type HijriDate,
+  type HijriMonth,
+} from './hijri';

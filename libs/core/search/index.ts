@@ -1,0 +1,2 @@
+export { normalizeSearchText } from './normalize-search-text';
+export { parseDecimal } from './parse-decimal';
