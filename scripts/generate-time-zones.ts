@@ -32,11 +32,20 @@ const countryZones = moment.tz
   .flatMap(code => moment.tz.zonesForCountry(code));
 const canonicalNames = new Set([...countryZones, 'UTC']);
 
-const links: Record<string, string> = {};
+// moment-timezone groups equivalent names under one leader, which can itself be a legacy name.
+const namesByLeader = new Map<string, string[]>();
 for (const link of database.links) {
-  const [target = '', name = ''] = link.split('|');
-  if (!canonicalNames.has(name)) {
-    links[name] = target;
+  const [leader = '', name = ''] = link.split('|');
+  namesByLeader.set(leader, [...(namesByLeader.get(leader) ?? [leader]), name]);
+}
+
+const links: Record<string, string> = {};
+for (const [leader, names] of namesByLeader) {
+  const target = names.find(name => canonicalNames.has(name)) ?? leader;
+  for (const name of names) {
+    if (name !== target && !canonicalNames.has(name)) {
+      links[name] = target;
+    }
   }
 }
 

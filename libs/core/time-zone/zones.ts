@@ -5,6 +5,9 @@ import {
 } from './offset-periods';
 import pack from './zone-pack.json';
 
+/** Excludes names such as Etc/GMT+3 and EST5EDT. */
+const GEOGRAPHIC_NAME = /^(?!Etc\/).+\//;
+
 const rulesIndexByZone = new Map<string, number>(Object.entries(pack.zones));
 const zoneByLink = new Map<string, string>(Object.entries(pack.links));
 const periodsByName = new Map<string, OffsetPeriod[]>();
@@ -18,9 +21,11 @@ export function isKnownTimeZone(name: string): boolean {
   return rulesIndexByZone.has(getCanonicalTimeZone(name));
 }
 
-/** Returns the canonical names in alphabetical order, without the fixed-offset Etc/ zones. */
+/** Returns the canonical geographic names and UTC, in alphabetical order. */
 export function listTimeZones(): string[] {
-  return Object.keys(pack.zones).filter(name => !name.startsWith('Etc/'));
+  return Object.keys(pack.zones).filter(
+    name => name === 'UTC' || GEOGRAPHIC_NAME.test(name),
+  );
 }
 
 function getOffsetPeriods(timeZone: string): OffsetPeriod[] {
