@@ -26,7 +26,8 @@ export const NEXT_MORNING: HalfDay = { dayOffset: 1, direction: -1 };
 
 const SOLAR_PARALLAX_RADIANS = toRadians(8.794 / 3600);
 const MS_PER_RADIAN = DAY_MS / (2 * Math.PI);
-const TOLERANCE_MS = 1000;
+/** The error shrinks about a hundredfold per iteration, so it ends far below the last step. */
+const MAX_FINAL_STEP_MS = 20_000;
 const MAX_ITERATION_COUNT = 12;
 
 export function buildObserver(day: SolarDay, latitude: number): Observer {
@@ -67,7 +68,7 @@ export function findAltitudeCrossingMs(
     const hourAngleMs = direction * Math.acos(clampedCosine) * MS_PER_RADIAN;
     const crossingMs =
       meanNoonMs + hourAngleMs - getEquationOfTimeMs(day, estimateMs);
-    if (Math.abs(crossingMs - estimateMs) < TOLERANCE_MS) {
+    if (Math.abs(crossingMs - estimateMs) < MAX_FINAL_STEP_MS) {
       return clampedCosine === cosHourAngle ? crossingMs : undefined;
     }
     estimateMs = crossingMs;
