@@ -46,12 +46,10 @@ const PICKED_FILE = { uri: 'cache/1.mp3', name: 'adhan.mp3', sizeBytes: 900 };
 
 function setPickedSize(size: number | undefined) {
   const { uri, name } = PICKED_FILE;
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri, name, size, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri, name, size, lastModified: 0 }],
+  });
 }
 
 beforeEach(() => {
