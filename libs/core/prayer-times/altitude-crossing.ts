@@ -24,7 +24,8 @@ export const MORNING: HalfDay = { dayOffset: 0, direction: -1 };
 export const EVENING: HalfDay = { dayOffset: 0, direction: 1 };
 export const NEXT_MORNING: HalfDay = { dayOffset: 1, direction: -1 };
 
-const SOLAR_PARALLAX_RADIANS = toRadians(8.794 / 3600);
+/** At the horizon; it decreases with the cosine of the altitude. */
+export const SOLAR_PARALLAX_RADIANS = toRadians(8.794 / 3600);
 const MS_PER_RADIAN = DAY_MS / (2 * Math.PI);
 /** The error shrinks about a hundredfold per iteration, so it ends far below the last step. */
 const MAX_FINAL_STEP_MS = 20_000;

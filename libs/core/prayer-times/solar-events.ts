@@ -5,6 +5,7 @@ import {
   findAltitudeCrossingMs,
   MORNING,
   NEXT_MORNING,
+  SOLAR_PARALLAX_RADIANS,
 } from './altitude-crossing';
 import { findDaylight, type Daylight } from './daylight';
 import type { Method } from './methods';
@@ -51,7 +52,9 @@ function calculateAsr(
   noonMs: number,
 ): SolarEvent {
   const declination = Math.asin(getSinDeclination(observer.day, noonMs));
-  const noonZenithAngle = Math.abs(toRadians(observer.latitude) - declination);
+  const geocentricAngle = Math.abs(toRadians(observer.latitude) - declination);
+  const noonZenithAngle =
+    geocentricAngle + SOLAR_PARALLAX_RADIANS * Math.sin(geocentricAngle);
   if (noonZenithAngle < Math.PI / 2) {
     const altitude = toDegrees(Math.atan(1 / (1 + Math.tan(noonZenithAngle))));
     const epochMs = findAltitudeCrossingMs(observer, altitude, EVENING);
