@@ -1,0 +1,3 @@
+export * from './build-notification-plan';
+export * from './types';
+export * from './prayer-alerts';

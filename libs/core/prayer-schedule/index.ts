@@ -1,0 +1,3 @@
+export * from './adhan-window';
+export * from './day-times';
+export * from './schedule-status';

@@ -1,0 +1,2 @@
+export * from './alignment';
+export * from './bearing';
