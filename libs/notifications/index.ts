@@ -1,0 +1,3 @@
+export * from './plan-input';
+export * from './sync-notifications';
+export * from './test-alert';
