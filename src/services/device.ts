@@ -1,5 +1,5 @@
 import * as SplashScreen from 'expo-splash-screen';
-import { Appearance, PixelRatio, Share } from 'react-native';
+import { Appearance, BackHandler, PixelRatio, Share } from 'react-native';
 import {
   getLocales,
   getTimeZone,
@@ -21,6 +21,16 @@ export function createDevice(): Device {
     setColorScheme: theme =>
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     hideSplashScreen: SplashScreen.hide,
+    interceptBackButton(onPress) {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          onPress();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    },
     async shareText(text) {
       await Share.share({ message: text });
     },

@@ -1,0 +1,151 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import {
+  ScrollView,
+  StatusBar,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  AppText,
+  Button,
+  CENTRED_COLUMN,
+  Column,
+  GradientCard,
+  Shrine,
+  useCurrentMinute,
+} from '../../../libs/components';
+import {
+  getCallTime,
+  isPastDeadline,
+} from '../../../libs/core/prayer-schedule';
+import { useLocale } from '../../../libs/localization';
+import { useKeepAwake } from '../../../libs/platform';
+import { useActiveLocation } from '../../../libs/redux';
+import {
+  LIGHT_COLORS,
+  NIGHT_SILHOUETTE,
+  PAGE_MARGIN,
+  ThemeContext,
+  useTheme,
+} from '../../../libs/styles';
+import type { StackScreenProps } from '../../navigation/routes';
+import { Countdown } from '../shared/Countdown';
+import { usePrayerTimes } from '../shared/use-schedule';
+import { AdhanWords } from './AdhanWords';
+import { PlaybackPanel } from './PlaybackPanel';
+
+export function AdhanScreen({
+  route,
+  navigation,
+}: StackScreenProps<'Adhan'>): ReactElement {
+  const { prayer, date, trigger } = route.params;
+  const { t, formatTime, getPlaceName, joinParts } = useLocale();
+  const location = useActiveLocation();
+  const times = usePrayerTimes(date);
+  const callTime = getCallTime(times, prayer);
+  const isWaiting = useCurrentMinute() < callTime;
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const isFocused = useIsFocused();
+  // The player is the same in both themes.
+  const appTheme = useTheme();
+  const theme = useMemo(
+    () => ({ ...appTheme, colors: LIGHT_COLORS }),
+    [appTheme],
+  );
+  useKeepAwake();
+
+  const time = isPastDeadline(times, prayer)
+    ? t('home.prayBefore', {
+        time: formatTime(times.midnight.epochMs, location.timeZone),
+      })
+    : formatTime(callTime, location.timeZone);
+
+  return (
+    <ThemeContext value={theme}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <GradientCard
+        gradient="twilight"
+        style={[styles.sky, { paddingTop: insets.top }]}
+      >
+        <Shrine
+          width={Math.min(window.width, 440)}
+          color={NIGHT_SILHOUETTE}
+          opacity={0.45}
+          style={styles.shrine}
+        />
+        <ScrollView
+          tabIndex={0}
+          contentContainerStyle={[CENTRED_COLUMN, styles.content]}
+        >
+          <Column accessible>
+            {!isWaiting && (
+              <AppText color="onGradient" align="center">
+                {t('adhan.itIsTimeFor')}
+              </AppText>
+            )}
+            <AppText
+              role="heading"
+              variant="display"
+              color="onGradient"
+              align="center"
+            >
+              {t(`times.${prayer}`)}
+            </AppText>
+            <AppText color="onGradient" align="center">
+              {joinParts([time, getPlaceName(location)])}
+            </AppText>
+          </Column>
+          <AdhanWords />
+        </ScrollView>
+      </GradientCard>
+      <View
+        style={{
+          backgroundColor: NIGHT_SILHOUETTE,
+          paddingBottom: insets.bottom,
+        }}
+      >
+        <Column gap={14} style={[CENTRED_COLUMN, styles.controls]}>
+          {isWaiting ? (
+            <>
+              <Column accessible>
+                <AppText color="onGradient" align="center">
+                  {t('adhan.startsIn')}
+                </AppText>
+                <Countdown
+                  epochMs={callTime}
+                  variant="title"
+                  color="gold"
+                  align="center"
+                />
+              </Column>
+              <Button
+                variant="surface"
+                icon="stop"
+                label={t('adhan.stop')}
+                onPress={navigation.goBack}
+              />
+            </>
+          ) : (
+            <PlaybackPanel
+              key={`${date}:${prayer}:${trigger}`}
+              prayer={prayer}
+              date={date}
+              trigger={trigger}
+            />
+          )}
+        </Column>
+      </View>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  sky: { flex: 1, borderRadius: 0, padding: 0 },
+  shrine: { position: 'absolute', bottom: -1, alignSelf: 'center' },
+  content: { padding: 24, paddingTop: 32, gap: 20 },
+  controls: { padding: PAGE_MARGIN, paddingHorizontal: 24 },
+});

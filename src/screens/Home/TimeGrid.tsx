@@ -1,0 +1,187 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Column,
+  Icon,
+  TintedBox,
+  Touchable,
+} from '../../../libs/components';
+import { isPastDeadline } from '../../../libs/core/prayer-schedule';
+import {
+  TIME_NAMES,
+  type Prayer,
+  type PrayerTimes,
+  type TimeName,
+} from '../../../libs/core/prayer-times';
+import { useLocale } from '../../../libs/localization';
+import {
+  selectCanNotify,
+  selectPrayerAlerts,
+  useActiveLocation,
+  useAppSelector,
+} from '../../../libs/redux';
+import { RADIUS, TRANSLUCENT_WHITE, useTheme } from '../../../libs/styles';
+import { describeAlert, getAlertIcon } from '../Alerts/describe-alert';
+import { TIME_ICONS } from '../shared/time-icons';
+
+interface TimeTileProps {
+  name: TimeName;
+  times: PrayerTimes;
+  isNext: boolean;
+  onPress(): void;
+}
+
+function TimeTile({
+  name,
+  times,
+  isNext,
+  onPress,
+}: TimeTileProps): ReactElement {
+  const locale = useLocale();
+  const { t, formatTime, joinParts } = locale;
+  const { colors, cardShadow, isSingleColumn } = useTheme();
+  const { timeZone } = useActiveLocation();
+  const canNotify = useAppSelector(selectCanNotify);
+  const alert = useAppSelector(selectPrayerAlerts).find(
+    ({ prayer }) => prayer === name,
+  );
+
+  const title = joinParts([t(`times.${name}`), isNext && t('home.next')]);
+  const time = formatTime(times[name].epochMs, timeZone);
+  const note = joinParts([
+    alert &&
+      isPastDeadline(times, alert.prayer) &&
+      t('home.prayBefore', {
+        time: formatTime(times.midnight.epochMs, timeZone),
+      }),
+    times[name].isAdjusted && t('home.adjusted'),
+  ]);
+  const prayerLook = {
+    background: colors.surface,
+    box: colors.accentTint,
+    icon: 'accent',
+    text: 'text',
+    detail: 'textSecondary',
+  } as const;
+  const nextLook = {
+    background: colors.accent,
+    box: TRANSLUCENT_WHITE,
+    icon: 'onAccent',
+    text: 'onAccent',
+    detail: 'onAccent',
+  } as const;
+  const markerLook = {
+    background: colors.surfaceMuted,
+    box: 'transparent',
+    icon: 'textSecondary',
+    text: 'textSecondary',
+    detail: 'textSecondary',
+  } as const;
+  const restingLook = alert ? prayerLook : markerLook;
+  const look = isNext ? nextLook : restingLook;
+
+  return (
+    <Touchable
+      label={[
+        title,
+        time,
+        note,
+        alert && describeAlert(alert, canNotify, locale),
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={onPress}
+      style={[
+        styles.tile,
+        {
+          flexBasis: isSingleColumn ? '100%' : '45%',
+          backgroundColor: look.background,
+        },
+        alert && { boxShadow: cardShadow },
+      ]}
+    >
+      <TintedBox size={34} backgroundColor={look.box}>
+        <Icon name={TIME_ICONS[name]} size={20} color={look.icon} />
+      </TintedBox>
+      <Column isFlexible>
+        <AppText
+          variant="caption"
+          color={look.text}
+          weight={alert ? 'semibold' : 'regular'}
+        >
+          {title}
+        </AppText>
+        <View style={styles.timeRow}>
+          <AppText
+            variant="heading"
+            scale={1.06}
+            isTabular
+            color={look.text}
+            weight={alert ? 'bold' : 'regular'}
+          >
+            {time}
+          </AppText>
+          {alert && (
+            <Icon
+              name={getAlertIcon(alert, canNotify)}
+              size={17}
+              color={look.detail}
+            />
+          )}
+        </View>
+        {note ? (
+          <AppText variant="tiny" color={look.detail}>
+            {note}
+          </AppText>
+        ) : null}
+      </Column>
+    </Touchable>
+  );
+}
+
+interface TimeGridProps {
+  times: PrayerTimes;
+  nextPrayer?: Prayer;
+  onPress(name: TimeName): void;
+}
+
+export function TimeGrid({
+  times,
+  nextPrayer,
+  onPress,
+}: TimeGridProps): ReactElement {
+  return (
+    <View style={styles.grid}>
+      {TIME_NAMES.filter(name => name !== 'imsak').map(name => (
+        <TimeTile
+          key={name}
+          name={name}
+          times={times}
+          isNext={name === nextPrayer}
+          onPress={() => onPress(name)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 9,
+    minHeight: 62,
+    paddingHorizontal: 11,
+    paddingVertical: 8,
+    borderRadius: RADIUS.card,
+  },
+  timeRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    flexWrap: 'wrap',
+  },
+});
