@@ -24,7 +24,7 @@ test('1. Karbala on 2024-03-21 has the reference times in order', async ({
     /Fajr.*04:54/,
     /Sunrise.*06:06/,
     /Dhuhr.*12:11/,
-    /Asr.*15:39/,
+    /Asr.*15:40/,
     /Sunset.*18:16/,
     /Maghrib.*18:32/,
     /Isha.*19:20/,

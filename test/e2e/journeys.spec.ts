@@ -33,11 +33,11 @@ test('a week with a flight from London to Najaf and the first night of Ramadan',
 
   await app.reopenApp({ now: '2027-02-07T18:00Z' });
   await app.pressControls('Tue 9 Feb');
-  await expect(app.findControl('Dua Iftitah')).toHaveCount(0);
+  await expect(app.findControl('Dua al-Iftitah')).toHaveCount(0);
 
   await app.reopenApp({ now: '2027-02-08T18:00Z' });
   await expect(app.findText('Eve of 1 Ramadan')).toBeVisible();
-  await expect(app.findControl('Dua Iftitah, Tonight')).toBeVisible();
+  await expect(app.findControl('Dua al-Iftitah, Tonight')).toBeVisible();
 
   await app.reopenApp({ now: '2027-02-09T01:00Z' });
   await expect(

@@ -14,7 +14,7 @@ function readPosition(page) {
     const segment = document
       .elementFromPoint(195, bottom + 2)
       .closest('[role=group]');
-    const box = segment?.getBoundingClientRect();
+    const box = segment?.parentElement.getBoundingClientRect();
     return (
       segment && {
         arabic: segment.firstChild.textContent,
@@ -123,9 +123,9 @@ test('a phrase opens the Reader at its segment', async ({ app, page }) => {
   await app.openTab('Duas');
   await page.getByRole('searchbox').fill('یا سریع الرضا اغفر');
   await app.pressControls('Dua Kumayl, ');
-  await expect
-    .poll(async () => (await readPosition(page))?.arabic)
-    .toContain('سَرِيعَ');
+  await expect(
+    page.getByRole('group').filter({ hasText: 'سَرِيعَ الرِّضَا'.normalize() }),
+  ).toBeInViewport({ ratio: 1 });
 });
 
 test('a repeated passage counts taps with a haptic', async ({ app }) => {

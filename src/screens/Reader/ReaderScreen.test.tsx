@@ -63,12 +63,11 @@ test('the screen stays awake only while the Reader is open', async () => {
 
 test('a notification for a removed text says so', async () => {
   const { notifier } = await renderApp();
-  act(
-    () =>
-      void notifier.tapNotification({
-        id: 'reminder',
-        target: { kind: 'text', textId: 'removed' },
-      }),
+  act(() =>
+    notifier.tapNotification({
+      id: 'reminder',
+      target: { kind: 'text', textId: 'removed' },
+    }),
   );
   await flushUpdates();
   expect(screen.getByText('This is no longer available')).toBeOnTheScreen();

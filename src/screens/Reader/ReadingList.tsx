@@ -5,10 +5,9 @@ import { ProgressBar, useBottomPadding } from '../../../libs/components';
 import { useLocale } from '../../../libs/localization';
 import { PAGE_MARGIN } from '../../../libs/styles';
 import { findItemIndex, type ReadingItem } from './reading-position';
+import { usePositionRestore } from './use-position-restore';
 import type { ReadingTracker } from './use-reading-position';
 
-/** The list settles on its initial index within this time. Scroll events until then are its own, not the user's. */
-const SETTLE_MS = 120;
 const END_TOLERANCE = 24;
 
 interface ReadingListProps<Item> {
@@ -30,7 +29,6 @@ export function ReadingList<Item extends ReadingItem & { kind: string }>({
   const { t } = useLocale();
   const bottomPadding = useBottomPadding();
   const listRef = useRef<FlashListRef<Item>>(null);
-  const isRestored = useRef(false);
   const [start] = useState(() => {
     const position = tracker.getPosition();
     return {
@@ -42,23 +40,14 @@ export function ReadingList<Item extends ReadingItem & { kind: string }>({
     Math.round((100 * start.index) / items.length),
   );
 
-  const restoreFraction = (): void => {
-    const layout = listRef.current?.getLayout(start.index);
-    if (layout && (start.index > 0 || start.fraction > 0)) {
-      listRef.current?.scrollToOffset({
-        offset: layout.y + layout.height * start.fraction,
-        animated: false,
-      });
-    }
-    isRestored.current = true;
-  };
+  const restore = usePositionRestore(listRef, start.index, start.fraction);
 
   const trackScroll = ({
     nativeEvent,
   }: NativeSyntheticEvent<NativeScrollEvent>): void => {
     const index = listRef.current?.getFirstVisibleIndex() ?? 0;
     const layout = listRef.current?.getLayout(index);
-    if (!layout || !isRestored.current) {
+    if (!layout || restore.isRunning()) {
       return;
     }
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
@@ -89,7 +78,8 @@ export function ReadingList<Item extends ReadingItem & { kind: string }>({
         getItemType={item => item.kind}
         renderItem={({ item }) => renderItem(item)}
         initialScrollIndex={start.index > 0 ? start.index : undefined}
-        onLoad={() => setTimeout(restoreFraction, SETTLE_MS)}
+        onLoad={restore.start}
+        onScrollBeginDrag={restore.stop}
         onScroll={trackScroll}
         contentContainerStyle={{
           paddingHorizontal: PAGE_MARGIN,
