@@ -36,7 +36,10 @@ export async function pressControls(...labels) {
 }
 
 export async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
+  const input = screen
+    .getAllByLabelText(label)
+    .find(({ type }) => type === 'TextInput');
+  fireEvent.changeText(input, text);
   await flushUpdates();
 }
 

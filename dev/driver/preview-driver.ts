@@ -35,7 +35,7 @@ export class PreviewDriver {
         typeof value === 'string' ? value : JSON.stringify(value),
       ]);
     await this.page.goto(`/?${new URLSearchParams(parameters)}`);
-    await this.page.locator('#app button').first().waitFor();
+    await this.page.locator('#app button:visible').first().waitFor();
   }
 
   /** Finds the topmost visible control whose label starts with `label`. */

@@ -79,7 +79,12 @@ export function createFakeNotifier(phone: Phone): FakeNotifier {
       }
       return due;
     },
-    tapNotification: tap =>
-      tapListener ? tapListener(tap) : heldTaps.push(tap),
+    tapNotification: tap => {
+      if (tapListener) {
+        tapListener(tap);
+      } else {
+        heldTaps.push(tap);
+      }
+    },
   };
 }

@@ -3,6 +3,7 @@ import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 import { isRightToLeft, type Language } from '../core/language';
 import { useLocale } from '../localization';
 import {
+  limitFontSize,
   selectFont,
   TEXT_VARIANTS,
   useTheme,
@@ -26,7 +27,7 @@ export interface AppTextProps extends TextProps {
 }
 
 /** On phones `left` means the start of the layout direction; in a browser it is always the left. */
-export function getTextAlign(
+function getTextAlign(
   align: 'start' | 'center' | 'end',
   isRtl: boolean,
 ): TextStyle['textAlign'] {
@@ -60,8 +61,7 @@ export function AppText({
   );
   const scaleLimit =
     maxFontScale ?? TEXT_VARIANTS[variant].maxFontScale ?? fontScale;
-  // The OS multiplies fontSize by fontScale, so the part above the limit is divided out here.
-  const fontSize = size * scale * Math.min(1, scaleLimit / fontScale);
+  const fontSize = limitFontSize(size * scale, fontScale, scaleLimit);
   return (
     <Text
       {...props}

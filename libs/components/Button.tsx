@@ -68,6 +68,7 @@ export function Button({
         color={foreground}
         align="center"
         scale={isCompact ? 0.92 : 1.04}
+        maxFontScale={isCompact ? 1.5 : undefined}
       >
         {label}
       </AppText>

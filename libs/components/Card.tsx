@@ -67,7 +67,14 @@ export function SectionTitle({
   trailing?: ReactNode;
 }): ReactElement {
   return (
-    <Row style={{ justifyContent: 'space-between', marginTop: 6 }}>
+    <Row
+      gap={4}
+      style={{
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        marginTop: 6,
+      }}
+    >
       <AppText role="heading" variant="heading">
         {title}
       </AppText>

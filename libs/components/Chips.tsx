@@ -6,7 +6,7 @@ import type { ChoiceProps } from './SegmentedControl';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
 
-/** Wraps onto further lines, so that every choice is visible in every language. */
+/** Wraps onto further lines where its parent limits the width. */
 export function Chips<Value extends string | number>({
   label,
   values,

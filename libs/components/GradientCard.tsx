@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import type { ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { GRADIENTS, RADIUS, type GradientName } from '../styles';
 
 export function GradientCard({
@@ -13,10 +13,11 @@ export function GradientCard({
       {...props}
       colors={GRADIENTS[gradient]}
 
-      style={[
-        { borderRadius: RADIUS.hero, overflow: 'hidden', padding: 20 },
-        style,
-      ]}
+      style={[styles.card, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADIUS.hero, overflow: 'hidden', padding: 20 },
+});

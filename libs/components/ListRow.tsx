@@ -67,7 +67,11 @@ export function ListRow({
             {overline}
           </AppText>
         ) : null}
-        <AppText variant="label" language={titleLanguage}>
+        <AppText
+          variant="label"
+          language={titleLanguage}
+          maxFontScale={action ? 1.55 : undefined}
+        >
           {title}
         </AppText>
         {subtitle ? (

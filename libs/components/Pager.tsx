@@ -31,7 +31,12 @@ export function Pager({
         onPress={() => onStep(-1)}
       />
       <Column isFlexible aria-live="polite">
-        <AppText role="heading" variant="heading" align="center">
+        <AppText
+          role="heading"
+          variant="heading"
+          align="center"
+          maxFontScale={1.3}
+        >
           {title}
         </AppText>
         {subtitles.map(subtitle => (
@@ -40,6 +45,7 @@ export function Pager({
             variant="caption"
             color="textSecondary"
             align="center"
+            maxFontScale={1.4}
           >
             {subtitle}
           </AppText>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useLocale } from '../localization';
-import { RADIUS, useTheme } from '../styles';
+import { limitFontSize, RADIUS, useTheme } from '../styles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -17,7 +17,7 @@ export function SearchField({
   value,
   onChange,
 }: SearchFieldProps): ReactElement {
-  const { colors, cardShadow } = useTheme();
+  const { colors, cardShadow, fontScale } = useTheme();
   const { t } = useLocale();
   return (
     <Row
@@ -39,7 +39,12 @@ export function SearchField({
         onChangeText={onChange}
         autoCapitalize="none"
         enterKeyHint="search"
-        style={{ flex: 1, outlineWidth: 0, outlineStyle: 'solid' }}
+        style={{
+          flex: 1,
+          fontSize: limitFontSize(16, fontScale, 1.25),
+          outlineWidth: 0,
+          outlineStyle: 'solid',
+        }}
       />
       {value !== '' && (
         <IconButton

@@ -42,9 +42,9 @@ test('the default is a week of Fajr, Dhuhr and Maghrib', async () => {
 test('an alert names the prayer, its time and the place', async () => {
   expect((await buildPlan())[0]).toEqual({
     id: 'prayer:2027-01-14:maghrib',
-    fireAt: Date.parse('2027-01-14T17:36+03:00'),
+    fireAt: Date.parse('2027-01-14T17:37+03:00'),
     title: 'It is time for Maghrib',
-    body: 'Maghrib at 17:36 in Karbala',
+    body: 'Maghrib at 17:37 in Karbala',
     sound: 'adhan_najaf',
     channelName: 'Najaf (preview tone)',
     target: { kind: 'adhan', prayer: 'maghrib', date: '2027-01-14' },
@@ -54,7 +54,7 @@ test('an alert names the prayer, its time and the place', async () => {
 
 test('texts use the user’s language and digits', async () => {
   expect((await buildPlan({ settings: { language: 'fa' } }))[0].body).toContain(
-    '۱۷:۳۶',
+    '۱۷:۳۷',
   );
 });
 
@@ -77,7 +77,7 @@ test('an early alert counts the minutes and uses the chime', async () => {
   ).toMatchObject({
     title: 'Maghrib in 10 minutes',
     sound: 'chime',
-    fireAt: Date.parse('2027-01-14T17:26+03:00'),
+    fireAt: Date.parse('2027-01-14T17:27+03:00'),
   });
 });
 

@@ -93,12 +93,12 @@ function findSlot(
   return isNightNow || isComingNight ? 'tonight' : 'today';
 }
 
-/** Lower is more specific: a date, then a month or weekday, then every day, then the prayers in their order. */
+/** Lower is more specific: a day of the year, then a month, a day of any month or a weekday, then every day, then the prayers in their order. */
 function getRank(occasion: Occasion, currentPrayers: Prayer[]): number {
-  if (occasion.hijriDays) {
+  if (occasion.hijriMonth && occasion.hijriDays) {
     return 0;
   }
-  if (occasion.hijriMonth || occasion.weekday) {
+  if (occasion.hijriMonth || occasion.hijriDays || occasion.weekday) {
     return 1;
   }
   if (occasion.afterPrayer === 'any') {

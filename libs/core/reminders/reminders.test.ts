@@ -49,5 +49,5 @@ test('a Night of Qadr counts from the evening of the 18th', () => {
 test('Kumayl’s weekly reminder fires at Maghrib on Thursday', () => {
   expect(
     listFireTimes({ textId: 'dua-kumayl', leadDays: 0, time: null })[0],
-  ).toBe(Date.parse('2027-01-14T17:36+03:00'));
+  ).toBe(Date.parse('2027-01-14T17:37+03:00'));
 });

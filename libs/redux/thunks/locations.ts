@@ -111,6 +111,21 @@ export function enableAutomaticLocation(): AppThunk<boolean> {
   };
 }
 
+/** Opens the system's settings, and tries automatic mode again when the user returns. */
+export function retryAfterLocationSettings(
+  failure: 'blocked' | 'servicesOff',
+): AppThunk {
+  return async (dispatch, _getState, { services }) => {
+    const unsubscribe = services.appState.subscribe(isActive => {
+      if (isActive) {
+        unsubscribe();
+        dispatch(enableAutomaticLocation());
+      }
+    });
+    await services.locationSource.openLocationSettings(failure);
+  };
+}
+
 /** In automatic mode, follows a move of more than 25 km or a change of zone. */
 export function refreshDeviceLocation(): AppThunk {
   return async (dispatch, getState, { services }) => {

@@ -21,7 +21,7 @@ const listTriggers = ({ audioPlayer }) =>
   audioPlayer.play.mock.calls.map(([request]) => request.trigger);
 
 async function tapAlert(services) {
-  act(() => void services.notifier.tapNotification(MAGHRIB_TAP));
+  act(() => services.notifier.tapNotification(MAGHRIB_TAP));
   await flushUpdates();
 }
 
@@ -53,13 +53,13 @@ test('a tap that is delivered twice plays once', async () => {
 });
 
 test('a tap before the prayer time waits and then plays', async () => {
-  const services = await renderApp({ now: '2027-01-14T17:26+03:00' });
+  const services = await renderApp({ now: '2027-01-14T17:27+03:00' });
   await tapAlert(services);
   expect([screen.getByText('0:10:00'), listTriggers(services)]).toEqual([
     expect.anything(),
     [],
   ]);
-  await updatePhone(services, { now: '2027-01-14T17:36+03:00' });
+  await updatePhone(services, { now: '2027-01-14T17:37+03:00' });
   await screen.findByText('It is time for');
   await flushUpdates();
   expect(listTriggers(services)).toEqual(['user']);
@@ -72,8 +72,8 @@ test('yesterday’s alert plays nothing', async () => {
 });
 
 test('the adhan starts by itself while the app is open', async () => {
-  const services = await renderApp({ now: '2027-01-14T17:35+03:00' });
-  await updatePhone(services, { now: '2027-01-14T17:36+03:00' });
+  const services = await renderApp({ now: '2027-01-14T17:36+03:00' });
+  await updatePhone(services, { now: '2027-01-14T17:37+03:00' });
   await screen.findByText('It is time for');
   expect(listTriggers(services)).toEqual(['automatic']);
 });
@@ -86,7 +86,7 @@ test('a restart within the window does not play it again', async () => {
 
 test('opening the app after the window plays nothing', async () => {
   const services = await renderApp();
-  await reopenApp(services, { now: '2027-01-14T17:47+03:00' });
+  await reopenApp(services, { now: '2027-01-14T17:48+03:00' });
   expect(listTriggers(services)).toEqual([]);
 });
 

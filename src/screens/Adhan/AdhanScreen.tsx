@@ -37,6 +37,9 @@ import { usePrayerTimes } from '../shared/use-schedule';
 import { AdhanWords } from './AdhanWords';
 import { PlaybackPanel } from './PlaybackPanel';
 
+/** On a shorter screen, the words need the space. */
+const MIN_HEIGHT_FOR_SHRINE = 640;
+
 export function AdhanScreen({
   route,
   navigation,
@@ -71,12 +74,6 @@ export function AdhanScreen({
         gradient="twilight"
         style={[styles.sky, { paddingTop: insets.top }]}
       >
-        <Shrine
-          width={Math.min(window.width, 440)}
-          color={NIGHT_SILHOUETTE}
-          opacity={0.45}
-          style={styles.shrine}
-        />
         <ScrollView
           tabIndex={0}
           contentContainerStyle={[CENTRED_COLUMN, styles.content]}
@@ -101,6 +98,9 @@ export function AdhanScreen({
           </Column>
           <AdhanWords />
         </ScrollView>
+        {window.height / theme.fontScale >= MIN_HEIGHT_FOR_SHRINE && (
+          <Shrine width={250} color={NIGHT_SILHOUETTE} style={styles.shrine} />
+        )}
       </GradientCard>
       <View
         style={{
@@ -145,7 +145,7 @@ export function AdhanScreen({
 
 const styles = StyleSheet.create({
   sky: { flex: 1, borderRadius: 0, padding: 0 },
-  shrine: { position: 'absolute', bottom: -1, alignSelf: 'center' },
+  shrine: { marginTop: 8, marginBottom: -1, alignSelf: 'center' },
   content: { padding: 24, paddingTop: 32, gap: 20 },
   controls: { padding: PAGE_MARGIN, paddingHorizontal: 24 },
 });

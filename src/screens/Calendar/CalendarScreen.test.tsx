@@ -38,12 +38,11 @@ test('another community’s date is marked', async () => {
 
 test('a tap on a reminder opens its day', async () => {
   const { notifier } = await renderApp();
-  act(
-    () =>
-      void notifier.tapNotification({
-        id: 'reminder',
-        target: { kind: 'day', date: '2027-06-15' },
-      }),
+  act(() =>
+    notifier.tapNotification({
+      id: 'reminder',
+      target: { kind: 'day', date: '2027-06-15' },
+    }),
   );
   await flushUpdates();
   expect(screen.getByText('10 Muharram 1449')).toBeOnTheScreen();

@@ -7,7 +7,11 @@ import {
   Divider,
   Row,
 } from '../../../libs/components';
-import { loadRecitation, type LessonStep } from '../../../libs/content';
+import {
+  ILLUSTRATION_IDS,
+  loadRecitation,
+  type LessonStep,
+} from '../../../libs/content';
 import { useLocale } from '../../../libs/localization';
 import { useSetting } from '../../../libs/redux';
 import { SegmentView } from '../Reader/SegmentView';
@@ -83,7 +87,12 @@ export function StepCard({
           background="surfaceMuted"
           style={{ alignItems: 'center', padding: 8 }}
         >
-          <Illustration id={step.illustration} size={200} />
+          <Illustration
+            id={step.illustration}
+            size={
+              ILLUSTRATION_IDS.some(id => id === step.illustration) ? 220 : 96
+            }
+          />
         </Card>
       )}
       <AppText variant="reading" scale={textScale}>

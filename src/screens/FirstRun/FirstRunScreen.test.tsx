@@ -35,6 +35,12 @@ test.each([
   },
 );
 
+test('allowing location in the system settings continues on return', async () => {
+  await renderApp({ ...NEW_USER, location: 'blocked' });
+  await pressControls('Continue', 'Use my location', 'Open settings');
+  expect(screen.getByText('Never miss a prayer')).toBeOnTheScreen();
+});
+
 test('a city in Iran offers the methods with the current one selected', async () => {
   await renderApp(NEW_USER);
   await pressControls('Continue', 'Choose a city');

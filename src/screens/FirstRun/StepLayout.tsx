@@ -19,6 +19,7 @@ import {
   GRADIENTS,
   NIGHT_SILHOUETTE,
   PAGE_MARGIN,
+  RADIUS,
   TRANSLUCENT_WHITE,
   useTheme,
 } from '../../../libs/styles';
@@ -157,8 +158,9 @@ const styles = StyleSheet.create({
   picture: {
     flexGrow: 1,
     alignItems: 'center',
-    borderTopLeftRadius: 0,
-    borderTopRightRadius: 0,
+    borderRadius: 0,
+    borderBottomLeftRadius: RADIUS.hero,
+    borderBottomRightRadius: RADIUS.hero,
     paddingBottom: 0,
   },
   emblem: { justifyContent: 'center', paddingBottom: 16 },

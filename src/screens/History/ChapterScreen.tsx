@@ -67,10 +67,10 @@ export function ChapterScreen({
         return (
           <GradientCard
             gradient={getPersonGradient(person)}
-            style={{ marginVertical: 12, gap: 4, paddingBottom: 72 }}
+            style={{ marginVertical: 12, gap: 4, paddingBottom: 80 }}
           >
             <Shrine
-              width={150}
+              width={132}
               color={colors.gold}
               opacity={0.24}
               style={{ position: 'absolute', bottom: -1, end: 0 }}

@@ -35,7 +35,7 @@ export function QuizOption({
       role="radio"
       label={verdict ? `${text}, ${verdict.label}` : text}
       aria-checked={isChosen}
-      onPress={isAnswered ? undefined : onPress}
+      onPress={onPress}
       style={[
         styles.option,
         verdict

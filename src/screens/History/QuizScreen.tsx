@@ -99,7 +99,7 @@ export function QuizScreen({
           isChosen={index === answer}
           isCorrect={index === correctIndex}
           onPress={() =>
-            setAnswers([...answers.slice(0, questionIndex), index])
+            answer === undefined && setAnswers([...answers, index])
           }
         />
       ))}

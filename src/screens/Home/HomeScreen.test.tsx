@@ -10,12 +10,12 @@ import {
 
 test('the next prayer is marked by a label', async () => {
   await renderApp();
-  expect(screen.getByLabelText(/^Maghrib · Next, 17:36/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Maghrib · Next, 17:37/)).toBeOnTheScreen();
 });
 
 test('the current deadline is named', async () => {
   await renderApp();
-  expect(screen.getByText('Dhuhr and Asr end at 17:20')).toBeOnTheScreen();
+  expect(screen.getByText('Dhuhr and Asr end at 17:19')).toBeOnTheScreen();
 });
 
 test('a phone in another zone sees the location’s date and zone', async () => {

@@ -45,6 +45,7 @@ export function HomeScreen(): ReactElement {
       />
       <FastingCard date={date} times={times} />
       <TimeGrid
+        date={date}
         times={times}
         nextPrayer={status.next.date === date ? status.next.prayer : undefined}
         onPress={setOpenTimeName}

@@ -20,6 +20,7 @@ import {
   selectPrayerAlerts,
   useActiveLocation,
   useAppSelector,
+  useSetting,
 } from '../../../libs/redux';
 import { RADIUS, TRANSLUCENT_WHITE, useTheme } from '../../../libs/styles';
 import { describeAlert, getAlertIcon } from '../Alerts/describe-alert';
@@ -29,6 +30,7 @@ interface TimeTileProps {
   name: TimeName;
   times: PrayerTimes;
   isNext: boolean;
+  canNotify: boolean;
   onPress(): void;
 }
 
@@ -36,13 +38,14 @@ function TimeTile({
   name,
   times,
   isNext,
+  canNotify,
   onPress,
 }: TimeTileProps): ReactElement {
   const locale = useLocale();
   const { t, formatTime, joinParts } = locale;
   const { colors, cardShadow, isSingleColumn } = useTheme();
   const { timeZone } = useActiveLocation();
-  const canNotify = useAppSelector(selectCanNotify);
+
   const alert = useAppSelector(selectPrayerAlerts).find(
     ({ prayer }) => prayer === name,
   );
@@ -141,16 +144,20 @@ function TimeTile({
 }
 
 interface TimeGridProps {
+  date: string;
   times: PrayerTimes;
   nextPrayer?: Prayer;
   onPress(name: TimeName): void;
 }
 
 export function TimeGrid({
+  date,
   times,
   nextPrayer,
   onPress,
 }: TimeGridProps): ReactElement {
+  const isMuted = useSetting('mutedDate') === date;
+  const canNotify = useAppSelector(selectCanNotify) && !isMuted;
   return (
     <View style={styles.grid}>
       {TIME_NAMES.filter(name => name !== 'imsak').map(name => (
@@ -159,6 +166,7 @@ export function TimeGrid({
           name={name}
           times={times}
           isNext={name === nextPrayer}
+          canNotify={canNotify}
           onPress={() => onPress(name)}
         />
       ))}

@@ -7,6 +7,7 @@ import {
   useState,
   type ReactElement,
 } from 'react';
+import { ScrollView } from 'react-native';
 import {
   Chips,
   Column,
@@ -90,19 +91,27 @@ export function LibraryScreen(): ReactElement {
   );
   const listHeader = (
     <Column gap={10}>
-      <Chips
-        label={t('tabs.duas')}
-        values={LIBRARY_FILTERS}
-        selectedValue={filter}
-        getLabel={value =>
-          t(
-            value === 'all' || value === 'bookmarked'
-              ? `library.${value}`
-              : `library.categories.${value}`,
-          )
-        }
-        onSelect={setFilter}
-      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={{ marginHorizontal: -PAGE_MARGIN }}
+        contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN }}
+      >
+        <Chips
+          label={t('tabs.duas')}
+          values={LIBRARY_FILTERS}
+          selectedValue={filter}
+          getLabel={value =>
+            t(
+              value === 'all' || value === 'bookmarked'
+                ? `library.${value}`
+                : `library.categories.${value}`,
+            )
+          }
+          onSelect={setFilter}
+        />
+      </ScrollView>
       {filter === 'all' && searchedQuery === '' && (
         <>
           <ContinueReadingCard />

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../../libs/components';
 import { useLocale } from '../../../libs/localization';
-import { useServices } from '../../../libs/platform';
+
 import {
   enableAutomaticLocation,
+  retryAfterLocationSettings,
   sessionChanged,
   useAppDispatch,
   useAppSelector,
@@ -12,7 +13,7 @@ import {
 /** Says why the phone's position is not in use. Renders nothing unless the latest attempt failed. */
 export function LocationBanner(): ReactElement | null {
   const dispatch = useAppDispatch();
-  const { locationSource } = useServices();
+
   const { t } = useLocale();
   const failure = useAppSelector(state => state.session.locationFailure);
   if (!failure) {
@@ -22,7 +23,7 @@ export function LocationBanner(): ReactElement | null {
     failure === 'blocked' || failure === 'servicesOff'
       ? {
           label: t('common.openSettings'),
-          onPress: () => locationSource.openLocationSettings(failure),
+          onPress: () => dispatch(retryAfterLocationSettings(failure)),
         }
       : {
           label: t('common.retry'),

@@ -5,11 +5,21 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { toRadians } from '../../../libs/core/geo';
 import { PAGE_MARGIN, useTheme } from '../../../libs/styles';
 import { DialFace, DIAL_VIEW_BOX } from './DialFace';
 
 const MAX_SIZE = 380;
-const MAX_WINDOW_HEIGHT_SHARE = 0.42;
+const MAX_WINDOW_HEIGHT_SHARE = 0.39;
+
+const SECTOR_RADIUS = 70;
+
+/** The sector from north, clockwise through `degrees`. */
+function buildSectorPath(degrees: number): string {
+  const endX = SECTOR_RADIUS * Math.sin(toRadians(degrees));
+  const endY = -SECTOR_RADIUS * Math.cos(toRadians(degrees));
+  return `M0 0V${-SECTOR_RADIUS}A${SECTOR_RADIUS} ${SECTOR_RADIUS} 0 ${degrees > 180 ? 1 : 0} 1 ${endX} ${endY}Z`;
+}
 
 interface DialProps {
   bearing: number;
@@ -57,6 +67,13 @@ export function Dial({
       </Animated.View>
       <View style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size} viewBox={DIAL_VIEW_BOX}>
+          {!rotation && (
+            <Path
+              d={buildSectorPath(bearing)}
+              fill={colors.accent}
+              opacity={0.16}
+            />
+          )}
           <Path
             d="M0-92L13 0 0 19-13 0Z"
             fill={needleColor}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
-import { toRadians } from '../../../libs/core/geo';
 import { useLocale } from '../../../libs/localization';
 import { selectFont, useTheme } from '../../../libs/styles';
 
@@ -39,9 +38,6 @@ export function DialFace({
   const { colors } = useTheme();
   const { t, language } = useLocale();
   const { fontFamily } = selectFont('heading', language);
-  const bearingRadians = toRadians(bearing);
-  const arcRadius = 46;
-  const arcEnd = `${arcRadius * Math.sin(bearingRadians)} ${-arcRadius * Math.cos(bearingRadians)}`;
   return (
     <Svg width={size} height={size} viewBox={DIAL_VIEW_BOX}>
       <Circle
@@ -81,11 +77,6 @@ export function DialFace({
           transform={`rotate(${angle})`}
         />
       ))}
-      <Path
-        d={`M0 0V${-arcRadius}A${arcRadius} ${arcRadius} 0 ${bearing > 180 ? 1 : 0} 1 ${arcEnd}Z`}
-        fill={colors.accent}
-        opacity={0.1}
-      />
       {CARDINAL_POINTS.map((point, index) => (
         <G key={point} transform={`rotate(${index * 90})`}>
           <Text

@@ -104,10 +104,11 @@ export function useCompass(position: Position): Compass {
         hasVibrated = alignment.hasVibrated;
         targetRotation += calculateTurn(targetRotation, trueHeading);
         rotation.set(withTiming(targetRotation, { duration: ROTATION_MS }));
-        readings.setReading({
-          heading: Math.round(trueHeading) % 360,
-          turnDegrees: alignment.turnDegrees,
-        });
+        // Derived from the turn, so that the three rounded figures on screen add up.
+        const heading = normalizeDegrees(
+          Math.round(bearing) - alignment.turnDegrees,
+        );
+        readings.setReading({ heading, turnDegrees: alignment.turnDegrees });
         const accurateState = alignment.isAligned ? 'aligned' : 'turning';
         setState(isAccurate ? accurateState : 'unreliable');
       },

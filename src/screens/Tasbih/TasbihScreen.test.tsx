@@ -21,7 +21,7 @@ test('a reset can be undone', async () => {
 test('the free counter completes at its target', async () => {
   await openTasbih();
   await pressControls('Free', 'Target');
-  await typeText(/^Target$/, '٢');
+  await typeText('Target', '٢');
   await pressControls('Save', 'Count', 'Count');
   expect(screen.getByText('Complete')).toBeOnTheScreen();
 });
