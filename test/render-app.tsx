@@ -1,4 +1,5 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { App } from '../App';
 import { createTestServices } from './create-test-services';
 
@@ -24,10 +25,11 @@ export async function restartApp(services) {
   await mountApp(services);
 }
 
-/** Presses each control in turn. A string matches the start of a label. */
+/** Presses each control in turn, inside the open sheet if there is one. A string matches the start of a label. */
 export async function pressControls(...labels) {
   for (const label of labels) {
-    const matches = await screen.findAllByLabelText(
+    const [sheet] = screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible);
+    const matches = await (sheet ? within(sheet) : screen).findAllByLabelText(
       new RegExp(`^${label.replace(/[()?+]/g, '\\$&')}`),
     );
     fireEvent.press(matches.at(-1));
