@@ -82,3 +82,12 @@ export function AppText({
     />
   );
 }
+
+/** A secondary line. Renders nothing without `text`. */
+export function Caption({ text }: { text?: string }): ReactElement | null {
+  return text ? (
+    <AppText variant="caption" color="textSecondary">
+      {text}
+    </AppText>
+  ) : null;
+}

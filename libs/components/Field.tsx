@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 
@@ -30,11 +30,7 @@ export function Field({
           </AppText>
         </Row>
       ) : null}
-      {hint && !error ? (
-        <AppText variant="caption" color="textSecondary">
-          {hint}
-        </AppText>
-      ) : null}
+      {!error && <Caption text={hint} />}
     </Column>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Language } from '../core/language';
 import { useTheme, type Tone } from '../styles';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { Icon, IconBox, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
@@ -11,6 +11,8 @@ interface ListRowProps {
   title: string;
   titleLanguage?: Language;
   overline?: string;
+  /** Shown between the title and the subtitle. */
+  detail?: ReactNode;
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
@@ -43,6 +45,7 @@ export function ListRow({
   title,
   titleLanguage,
   overline,
+  detail,
   subtitle,
   icon,
   tone,
@@ -62,11 +65,7 @@ export function ListRow({
       {leading ??
         (icon && !isSingleColumn && <IconBox name={icon} tone={tone} />)}
       <Column isFlexible gap={1}>
-        {overline ? (
-          <AppText variant="caption" color="textSecondary">
-            {overline}
-          </AppText>
-        ) : null}
+        <Caption text={overline} />
         <AppText
           variant="label"
           language={titleLanguage}
@@ -74,11 +73,8 @@ export function ListRow({
         >
           {title}
         </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
+        {detail}
+        <Caption text={subtitle} />
       </Column>
       {trailing}
       {hasIndicator && <RowIndicator isSelected={isSelected} />}

@@ -16,7 +16,7 @@ import {
   useTheme,
   type ColorName,
 } from '../styles';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 
@@ -78,11 +78,7 @@ export function TabHeader({
         <AppText role="heading" variant="title">
           {title}
         </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
+        <Caption text={subtitle} />
       </Column>
       {actions}
     </Row>

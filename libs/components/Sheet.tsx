@@ -15,7 +15,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../localization';
 import { MOTION_MS, PAGE_MARGIN, RADIUS, SCRIM, useTheme } from '../styles';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { DirectionView } from './DirectionView';
 import { IconButton } from './IconButton';
 import { CENTRED_COLUMN } from './Screen';
@@ -76,7 +76,10 @@ export function Sheet({
             style={[
               CENTRED_COLUMN,
               styles.sheet,
-              { backgroundColor: colors.background },
+              {
+                backgroundColor: colors.background,
+                borderColor: colors.divider,
+              },
               slideStyle,
             ]}
           >
@@ -85,11 +88,7 @@ export function Sheet({
                 <AppText role="heading" variant="figure" scale={0.9}>
                   {title}
                 </AppText>
-                {subtitle ? (
-                  <AppText variant="caption" color="textSecondary">
-                    {subtitle}
-                  </AppText>
-                ) : null}
+                <Caption text={subtitle} />
               </Column>
               <IconButton
                 icon="close"
@@ -120,6 +119,8 @@ const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: RADIUS.hero,
     borderTopRightRadius: RADIUS.hero,
     boxShadow: '0 -4px 24px rgba(0, 0, 0, 0.22)',

@@ -14,36 +14,28 @@ import { createEmptyUserData, userDataSlice } from './user-data-slice';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
+const PLAN_SETTING_NAMES = [
+  'hasCompletedFirstRun',
+  'language',
+  'digits',
+  'hourCycle',
+  'activeLocationId',
+  'methodId',
+  'corrections',
+  'hijriOffset',
+  'adhanVoiceId',
+  'mutedDate',
+] as const;
+
 /** The state on which pending notifications depend. The notifier's status is replaced on each app open. */
 function listPlanDependencies({ session, userData }: RootState): unknown[] {
-  const {
-    hasCompletedFirstRun,
-    language,
-    digits,
-    hourCycle,
-    activeLocationId,
-    methodId,
-    corrections,
-    hijriOffset,
-    adhanVoiceId,
-    mutedDate,
-  } = userData.settings;
   return [
     session.notifierStatus,
     userData.locations,
     userData.prayerAlerts,
     userData.reminders,
     userData.recordings,
-    hasCompletedFirstRun,
-    language,
-    digits,
-    hourCycle,
-    activeLocationId,
-    methodId,
-    corrections,
-    hijriOffset,
-    adhanVoiceId,
-    mutedDate,
+    ...PLAN_SETTING_NAMES.map(name => userData.settings[name]),
   ];
 }
 

@@ -67,30 +67,8 @@ function readPosition(options: {
 }
 
 /** Saves `city` and switches to manual mode. */
-export function chooseCity({
-  id,
-  name,
-  localNames,
-  region,
-  countryCode,
-  latitude,
-  longitude,
-  timeZone,
-}: City): AppThunk<boolean> {
-  return activateLocation(
-    {
-      id,
-      name,
-      localNames,
-      region,
-      countryCode,
-      latitude,
-      longitude,
-      timeZone,
-      elevationM: 0,
-    },
-    'manual',
-  );
+export function chooseCity(city: City): AppThunk<boolean> {
+  return activateLocation({ ...city, elevationM: 0 }, 'manual');
 }
 
 /** Switches to automatic mode, asking for the permission if needed. Resolves to false if no position was found. */

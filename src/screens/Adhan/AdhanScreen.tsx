@@ -28,6 +28,7 @@ import {
   LIGHT_COLORS,
   NIGHT_SILHOUETTE,
   PAGE_MARGIN,
+  RADIUS,
   ThemeContext,
   useTheme,
 } from '../../../libs/styles';
@@ -37,7 +38,7 @@ import { usePrayerTimes } from '../shared/use-schedule';
 import { AdhanWords } from './AdhanWords';
 import { PlaybackPanel } from './PlaybackPanel';
 
-/** On a shorter screen, the words need the space. */
+/** On a shorter screen, the shrine is left out and the heading scrolls with the words. */
 const MIN_HEIGHT_FOR_SHRINE = 640;
 
 export function AdhanScreen({
@@ -67,6 +68,28 @@ export function AdhanScreen({
       })
     : formatTime(callTime, location.timeZone);
 
+  const isTall = window.height / theme.fontScale >= MIN_HEIGHT_FOR_SHRINE;
+  const heading = (
+    <Column accessible style={styles.heading}>
+      {!isWaiting && (
+        <AppText color="onGradient" align="center">
+          {t('adhan.itIsTimeFor')}
+        </AppText>
+      )}
+      <AppText
+        role="heading"
+        variant="display"
+        color="onGradient"
+        align="center"
+      >
+        {t(`times.${prayer}`)}
+      </AppText>
+      <AppText color="onGradient" align="center">
+        {joinParts([time, getPlaceName(location)])}
+      </AppText>
+    </Column>
+  );
+
   return (
     <ThemeContext value={theme}>
       {isFocused && <StatusBar barStyle="light-content" />}
@@ -74,32 +97,18 @@ export function AdhanScreen({
         gradient="twilight"
         style={[styles.sky, { paddingTop: insets.top }]}
       >
+        {isTall && heading}
         <ScrollView
           tabIndex={0}
+          style={isTall && styles.panel}
           contentContainerStyle={[CENTRED_COLUMN, styles.content]}
         >
-          <Column accessible>
-            {!isWaiting && (
-              <AppText color="onGradient" align="center">
-                {t('adhan.itIsTimeFor')}
-              </AppText>
-            )}
-            <AppText
-              role="heading"
-              variant="display"
-              color="onGradient"
-              align="center"
-            >
-              {t(`times.${prayer}`)}
-            </AppText>
-            <AppText color="onGradient" align="center">
-              {joinParts([time, getPlaceName(location)])}
-            </AppText>
-          </Column>
+          {!isTall && heading}
+
           <AdhanWords />
         </ScrollView>
-        {window.height / theme.fontScale >= MIN_HEIGHT_FOR_SHRINE && (
-          <Shrine width={250} color={NIGHT_SILHOUETTE} style={styles.shrine} />
+        {isTall && (
+          <Shrine width={210} color={NIGHT_SILHOUETTE} style={styles.shrine} />
         )}
       </GradientCard>
       <View
@@ -146,6 +155,12 @@ export function AdhanScreen({
 const styles = StyleSheet.create({
   sky: { flex: 1, borderRadius: 0, padding: 0 },
   shrine: { marginTop: 8, marginBottom: -1, alignSelf: 'center' },
-  content: { padding: 24, paddingTop: 32, gap: 20 },
+  heading: { padding: 20 },
+  panel: {
+    marginHorizontal: PAGE_MARGIN,
+    borderRadius: RADIUS.hero,
+    backgroundColor: 'rgba(10, 14, 36, 0.3)',
+  },
+  content: { padding: PAGE_MARGIN },
   controls: { padding: PAGE_MARGIN, paddingHorizontal: 24 },
 });

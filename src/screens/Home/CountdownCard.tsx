@@ -89,7 +89,11 @@ export function CountdownCard({
           />
         </View>
         {footnote ? (
-          <AppText variant="caption" color="onGradient">
+          <AppText
+            variant="caption"
+            color="onGradient"
+            style={!isSingleColumn && { marginEnd: 96 }}
+          >
             {footnote}
           </AppText>
         ) : null}

@@ -52,6 +52,10 @@ function TimeTile({
 
   const title = joinParts([t(`times.${name}`), isNext && t('home.next')]);
   const time = formatTime(times[name].epochMs, timeZone);
+  const clock = formatTime(times[name].epochMs, timeZone, {
+    omitsPeriod: true,
+  });
+  const dayPeriod = time.slice(clock.length);
   const note = joinParts([
     alert &&
       isPastDeadline(times, alert.prayer) &&
@@ -123,8 +127,14 @@ function TimeTile({
             color={look.text}
             weight={alert ? 'bold' : 'regular'}
           >
-            {time}
+            {clock}
           </AppText>
+          {dayPeriod ? (
+            <AppText variant="tiny" color={look.text}>
+              {dayPeriod}
+            </AppText>
+          ) : null}
+          <Column isFlexible />
           {alert && (
             <Icon
               name={getAlertIcon(alert, canNotify)}
@@ -189,7 +199,6 @@ const styles = StyleSheet.create({
   timeRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     flexWrap: 'wrap',
   },
 });

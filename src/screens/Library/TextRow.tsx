@@ -11,7 +11,20 @@ export function TextRow({ text }: { text: TextSummary }): ReactElement {
   const navigation = useNavigation();
   const { t, language, joinParts } = useLocale();
   const { isSingleColumn } = useTheme();
-  const showsArabicTitle = language !== 'ar' && !isSingleColumn;
+  // Beside a number or large text, there is no room for the Arabic title on the same line.
+  const isArabicBelow = isSingleColumn || text.number !== undefined;
+  const arabicTitle = language !== 'ar' && (
+    <AppText
+      variant="recitation"
+      language="ar"
+      color="accent"
+      align={isArabicBelow ? 'start' : 'end'}
+      scale={0.6}
+      style={!isArabicBelow && { maxWidth: '42%' }}
+    >
+      {text.arabicTitle}
+    </AppText>
+  );
   return (
     <ListRow
       leading={
@@ -22,21 +35,8 @@ export function TextRow({ text }: { text: TextSummary }): ReactElement {
         text.occasionLabel,
         t('common.minutes', { value: text.minuteCount }),
       ])}
-      trailing={
-        showsArabicTitle && (
-          <AppText
-            variant="recitation"
-            language="ar"
-            color="accent"
-            align="end"
-            scale={0.6}
-            maxFontScale={1}
-            style={{ maxWidth: '38%', lineHeight: 28 }}
-          >
-            {text.arabicTitle}
-          </AppText>
-        )
-      }
+      detail={isArabicBelow && arabicTitle}
+      trailing={!isArabicBelow && arabicTitle}
       action={<BookmarkButton text={text} />}
       onPress={() => navigation.navigate('Reader', { textId: text.id })}
     />

@@ -119,17 +119,16 @@ export function TimetableRow({
           color="accent"
           numberOfLines={1}
         >
-          {isToday
-            ? t('common.today')
-            : `${formatDigits(hijriDay)} ${formatDate(date, 'shortWeekday')}`}
+          {`${formatDigits(hijriDay)} ${formatDate(date, 'shortWeekday')}`}
         </AppText>
         <AppText
           variant="tiny"
+          scale={0.92}
           maxFontScale={1}
           color="textSecondary"
           numberOfLines={1}
         >
-          {formatDate(date, 'shortDayMonth')}
+          {isToday ? t('common.today') : formatDate(date, 'shortDayMonth')}
         </AppText>
       </Column>
       {COLUMNS.map(([mainName, secondName]) => (
