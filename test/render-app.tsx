@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { App } from '../App';
 import { createTestServices } from './create-test-services';
@@ -28,7 +34,9 @@ export async function restartApp(services) {
 /** Presses each control in turn, inside the open sheet if there is one. A string matches the start of a label. */
 export async function pressControls(...labels) {
   for (const label of labels) {
-    const [sheet] = screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible);
+    const [sheet] = screen
+      .UNSAFE_queryAllByType(Modal)
+      .filter(({ props }) => props.visible);
     const matches = await (sheet ? within(sheet) : screen).findAllByLabelText(
       new RegExp(`^${label.replace(/[()?+]/g, '\\$&')}`),
     );

@@ -12,7 +12,7 @@ export interface PreviewOptions extends Partial<PhoneState> {
 }
 
 /** A Thursday afternoon in Karbala, 5 Sha'ban 1448. */
-export const DEFAULT_OPTIONS: PreviewOptions = {
+const DEFAULT_OPTIONS: PreviewOptions = {
   city: 'karbala',
   now: '2027-01-14T13:11:53Z',
   notifications: 'granted',

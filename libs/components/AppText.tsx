@@ -54,14 +54,17 @@ export function AppText({
   const { colors, fontScale } = useTheme();
   const locale = useLocale();
   const textLanguage = language ?? locale.language;
-  const { fontFamily, size, lineHeightRatio } = selectFont(
-    variant,
-    textLanguage,
-    weight,
-  );
+  const {
+    fontFamily,
+    size,
+    lineHeightRatio,
+    overhangRatio = 0,
+  } = selectFont(variant, textLanguage, weight);
   const scaleLimit =
     maxFontScale ?? TEXT_VARIANTS[variant].maxFontScale ?? fontScale;
   const fontSize = limitFontSize(size * scale, fontScale, scaleLimit);
+  // Phones clip text at its view's edge. Padding makes room, and a margin takes it out of the layout.
+  const overhang = Math.ceil(fontSize * fontScale * overhangRatio);
   return (
     <Text
       {...props}
@@ -76,6 +79,10 @@ export function AppText({
           textAlign: getTextAlign(align, locale.isRtl),
           writingDirection: isRightToLeft(textLanguage) ? 'rtl' : 'ltr',
           flexShrink: 1,
+        },
+        overhang > 0 && {
+          paddingVertical: overhang,
+          marginVertical: -overhang,
         },
         style,
       ]}

@@ -65,6 +65,8 @@ export interface Font {
   fontFamily: FontFamily;
   size: number;
   lineHeightRatio: number;
+  /** How far stacked marks can reach beyond the line, as a share of the size. */
+  overhangRatio?: number;
 }
 
 const INTER_FAMILIES: Record<FontWeight, FontFamily> = {
@@ -82,13 +84,19 @@ export function selectFont(
   const { size, lineHeightRatio } = TEXT_VARIANTS[variant];
   const isRegular = weight === 'regular';
   if (variant === 'recitation') {
-    return { fontFamily: 'ScheherazadeNew-Regular', size, lineHeightRatio };
+    return {
+      fontFamily: 'ScheherazadeNew-Regular',
+      size,
+      lineHeightRatio,
+      overhangRatio: 0.25,
+    };
   }
   if (language === 'ur' && variant === 'reading') {
     return {
       fontFamily: 'NotoNastaliqUrdu-Regular',
       size,
       lineHeightRatio: 2.5,
+      overhangRatio: 0.4,
     };
   }
   if (language === 'ar' || language === 'ur') {

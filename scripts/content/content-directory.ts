@@ -1,10 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-export const CONTENT_DIRECTORY = path.resolve(
-  __dirname,
-  '../../assets/content',
-);
+const CONTENT_DIRECTORY = path.resolve(__dirname, '../../assets/content');
 
 /** Lists every content file as a path relative to the content directory, without its extension. */
 export function listContentPaths(): string[] {

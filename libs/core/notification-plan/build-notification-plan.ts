@@ -16,7 +16,7 @@ import type { PrayerAlert } from './prayer-alerts';
 import type { NotificationSound, PlannedNotification } from './types';
 
 /** iOS keeps at most this many pending notifications. */
-export const MAX_PENDING_COUNT = 64;
+const MAX_PENDING_COUNT = 64;
 const MAX_PRAYER_ALERT_COUNT = 35;
 const PLANNED_DAY_COUNT = 7;
 

@@ -50,7 +50,7 @@ const REMAINING_PERIODS: Record<DayPart, Period[]> = {
   predawn: ['night', 'predawn'],
 };
 
-export function isNightOccasion({ period }: Occasion): boolean {
+function isNightOccasion({ period }: Occasion): boolean {
   return period === 'night' || period === 'predawn';
 }
 

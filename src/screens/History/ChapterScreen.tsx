@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import {
   AppText,
   Button,
@@ -96,14 +97,15 @@ export function ChapterScreen({
         );
       case 'paragraph':
         return (
-          <AppText
-            variant="reading"
-            scale={textScale}
-            accessibilityLanguage={language}
-            style={{ paddingHorizontal: 4, paddingVertical: 8 }}
-          >
-            {chapter.paragraphs[key]}
-          </AppText>
+          <View style={{ paddingHorizontal: 4, paddingVertical: 8 }}>
+            <AppText
+              variant="reading"
+              scale={textScale}
+              accessibilityLanguage={language}
+            >
+              {chapter.paragraphs[key]}
+            </AppText>
+          </View>
         );
       case 'end':
         return (

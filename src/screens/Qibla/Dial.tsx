@@ -7,6 +7,7 @@ import Animated, {
 import Svg, { Circle, Path } from 'react-native-svg';
 import { toRadians } from '../../../libs/core/geo';
 import { PAGE_MARGIN, useTheme } from '../../../libs/styles';
+import { CardinalPoints } from './CardinalPoints';
 import { DialFace, DIAL_VIEW_BOX } from './DialFace';
 
 const MAX_SIZE = 380;
@@ -64,6 +65,7 @@ export function Dial({
           sunAzimuth={sunAzimuth}
           isAligned={isAligned}
         />
+        <CardinalPoints size={size} />
       </Animated.View>
       <View style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size} viewBox={DIAL_VIEW_BOX}>

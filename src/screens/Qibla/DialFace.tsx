@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
-import { useLocale } from '../../../libs/localization';
-import { selectFont, useTheme } from '../../../libs/styles';
+import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
+import { useTheme } from '../../../libs/styles';
 
 export const DIAL_VIEW_BOX = '-170 -170 340 340';
 
 const RADIUS = 140;
 const TICK_ANGLES = Array.from({ length: 72 }, (_, index) => index * 5);
-const CARDINAL_POINTS = ['north', 'east', 'south', 'west'] as const;
 const SUN_RAY_ANGLES = [0, 45, 90, 135];
 const SUN_COLOR = '#E9A820';
 
@@ -36,8 +34,6 @@ export function DialFace({
   isAligned,
 }: DialFaceProps): ReactElement {
   const { colors } = useTheme();
-  const { t, language } = useLocale();
-  const { fontFamily } = selectFont('heading', language);
   return (
     <Svg width={size} height={size} viewBox={DIAL_VIEW_BOX}>
       <Circle
@@ -76,19 +72,6 @@ export function DialFace({
           opacity={0.3}
           transform={`rotate(${angle})`}
         />
-      ))}
-      {CARDINAL_POINTS.map((point, index) => (
-        <G key={point} transform={`rotate(${index * 90})`}>
-          <Text
-            y={41 - RADIUS}
-            textAnchor="middle"
-            fontFamily={fontFamily}
-            fontSize={15}
-            fill={point === 'north' ? colors.error : colors.textSecondary}
-          >
-            {t(`qibla.${point}`)}
-          </Text>
-        </G>
       ))}
       {sunAzimuth !== undefined && (
         <G transform={`rotate(${sunAzimuth}) translate(0 ${-RADIUS})`}>

@@ -64,14 +64,15 @@ export function ReaderItemView({
       );
     case 'translation':
       return (
-        <AppText
-          variant="reading"
-          scale={textScale}
-          accessibilityLanguage={language}
-          style={{ paddingVertical: 4 }}
-        >
-          {item.segment.translation}
-        </AppText>
+        <View style={{ paddingVertical: 4 }}>
+          <AppText
+            variant="reading"
+            scale={textScale}
+            accessibilityLanguage={language}
+          >
+            {item.segment.translation}
+          </AppText>
+        </View>
       );
     case 'end':
       return <TextEnd nextTextId={text.nextTextId} />;
