@@ -47,7 +47,7 @@ test('a city in Iran offers the methods with the current one selected', async ()
   await typeText('Search for a city', 'Qum');
   await pressControls('Qom');
   expect(
-    screen.getByRole('radio', { checked: true, name: /Ja‘fari \(Qum\)/ }),
+    screen.getByRole('radio', { checked: true, name: /Ja‘fari \(Qom\)/ }),
   ).toBeOnTheScreen();
 });
 
