@@ -82,7 +82,7 @@ export function ToastView(): ReactElement | null {
           name={toast.isError ? 'alert-circle-outline' : 'check-circle-outline'}
           color="background"
         />
-        <AppText color="background" style={styles.message}>
+        <AppText color="background" maxFontScale={1.4} style={styles.message}>
           {toast.message}
         </AppText>
         {toast.onUndo && (
@@ -91,7 +91,7 @@ export function ToastView(): ReactElement | null {
             onPress={undo}
             style={styles.undo}
           >
-            <AppText variant="label" color="accentTint">
+            <AppText variant="label" color="accentTint" maxFontScale={1.4}>
               {t('common.undo')}
             </AppText>
           </Touchable>

@@ -136,3 +136,12 @@ test('a repeated passage counts taps with a haptic', async ({ app }) => {
   await expect(app.findText('2 of 100')).toBeVisible();
   expect((await app.getPhoneState()).hapticEffects).toEqual(['tap', 'tap']);
 });
+
+test('the end of Ziyarat Ashura leads to Dua Alqama', async ({ app, page }) => {
+  await app.openApp();
+  await openText(app, { title: 'Ziyarat Ashura' });
+  const { title } = loadText('dua-alqama', 'en');
+  await app.scrollToControl(`${title}, Read next`);
+  await app.pressControls(`${title}, Read next`);
+  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+});

@@ -26,6 +26,7 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../../libs/redux';
+import { useTheme } from '../../../libs/styles';
 import { ProgressRing } from '../shared/ProgressRing';
 import { TargetSheet } from './TargetSheet';
 
@@ -38,6 +39,7 @@ export function TasbihScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const { t, language, formatNumber } = useLocale();
+  const { isSingleColumn } = useTheme();
   const [mode, setMode] = useState<TasbihMode>('fatima');
   const [isEditingTarget, setIsEditingTarget] = useState(false);
   const counter = useAppSelector(state => selectTasbihCounter(state, mode));
@@ -99,13 +101,13 @@ export function TasbihScreen(): ReactElement {
             </AppText>
           )}
           {phrase?.translation ? (
-            <AppText color="textSecondary" align="center">
+            <AppText color="textSecondary" align="center" maxFontScale={1.3}>
               {phrase.translation}
             </AppText>
           ) : null}
         </Column>
         <ProgressRing
-          size={264}
+          size={isSingleColumn ? 190 : 264}
           progress={Math.min(1, stageCount / stageTarget)}
         >
           <AppText variant="display" scale={1.4} maxFontScale={1} isTabular>
