@@ -39,10 +39,6 @@ async function seedData(services: PreviewServices): Promise<void> {
 async function startApp(): Promise<void> {
   const services = await createPreviewServices(parameters);
   await seedData(services);
-  document.body.style.setProperty(
-    '--font-scale',
-    String(services.phone.getState().fontScale),
-  );
   window.previewServices = services;
   window.parent.postMessage('app started', window.location.origin);
   performance.mark('app-render');

@@ -24,13 +24,6 @@
       * {
         scrollbar-width: none;
       }
-      /* A phone applies its font scale to text but not to icons. This stands in for it. */
-      #app :is(div, h1)[dir='auto']:not([aria-hidden]),
-      #app input,
-      [aria-modal] :is(div, h1)[dir='auto']:not([aria-hidden]),
-      [aria-modal] input {
-        zoom: var(--font-scale, 1);
-      }
       .preview {
         flex: 1;
         display: flex;

@@ -3,7 +3,6 @@ import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 import { isRightToLeft, type Language } from '../core/language';
 import { useLocale } from '../localization';
 import {
-  limitFontSize,
   selectFont,
   TEXT_VARIANTS,
   useTheme,
@@ -62,12 +61,14 @@ export function AppText({
   } = selectFont(variant, textLanguage, weight);
   const scaleLimit =
     maxFontScale ?? TEXT_VARIANTS[variant].maxFontScale ?? fontScale;
-  const fontSize = limitFontSize(size * scale, fontScale, scaleLimit);
+  const fontSize = size * scale * Math.min(fontScale, scaleLimit);
   // Phones clip text at its view's edge. Padding makes room, and a margin takes it out of the layout.
-  const overhang = Math.ceil(fontSize * fontScale * overhangRatio);
+  const overhang = Math.ceil(fontSize * overhangRatio);
   return (
     <Text
       {...props}
+      // The OS font scale is applied above. Android 14 would scale size and line height unequally, and vowel marks would collide.
+      allowFontScaling={false}
       style={[
         {
           color: colors[color],

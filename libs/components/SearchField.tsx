@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useLocale } from '../localization';
-import { limitFontSize, RADIUS, useTheme } from '../styles';
+import { RADIUS, useTheme } from '../styles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -41,7 +41,7 @@ export function SearchField({
         enterKeyHint="search"
         style={{
           flex: 1,
-          fontSize: limitFontSize(16, fontScale, 1.25),
+          fontSize: 16 * Math.min(fontScale, 1.25),
           outlineWidth: 0,
           outlineStyle: 'solid',
         }}

@@ -8,11 +8,12 @@ export function AppTextInput({
   style,
   ...props
 }: TextInputProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const { language, isRtl } = useLocale();
   return (
     <TextInput
       autoCorrect={false}
+      allowFontScaling={false}
       placeholderTextColor={colors.textSecondary}
       {...props}
       style={[
@@ -21,7 +22,7 @@ export function AppTextInput({
           textAlign: isRtl ? 'right' : 'left',
           color: colors.text,
           fontFamily: selectFont('body', language).fontFamily,
-          fontSize: 16,
+          fontSize: 16 * fontScale,
           minHeight: 48,
           minWidth: 0,
         },

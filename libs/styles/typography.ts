@@ -117,12 +117,3 @@ export function selectFont(
   }
   return { fontFamily: INTER_FAMILIES[weight], size, lineHeightRatio };
 }
-
-/** The OS multiplies a font size by `fontScale`, so the part of that above `maxFontScale` is divided out. */
-export function limitFontSize(
-  size: number,
-  fontScale: number,
-  maxFontScale: number,
-): number {
-  return size * Math.min(1, maxFontScale / fontScale);
-}

@@ -13,6 +13,11 @@ test('the next prayer is marked by a label', async () => {
   expect(screen.getByLabelText(/^Maghrib · Next, 17:37/)).toBeOnTheScreen();
 });
 
+test('body text follows the OS font scale', async () => {
+  await renderApp({ fontScale: 2 });
+  expect(screen.getByText(/^Dhuhr and Asr end/)).toHaveStyle({ fontSize: 26 });
+});
+
 test('the current deadline is named', async () => {
   await renderApp();
   expect(screen.getByText('Dhuhr and Asr end at 17:19')).toBeOnTheScreen();
