@@ -37,7 +37,7 @@ export function TimePicker(props: TimePickerProps): ReactElement {
     <DateTimePicker
       {...getPickerProps(props)}
       accessibilityLabel={label}
-      display="spinner"
+      display="compact"
       // iOS has no is24Hour prop: the hour cycle is part of the locale identifier.
       locale={`${language}@hours=${is24Hour ? 'h23' : 'h12'}`}
       style={{ alignSelf: 'center' }}
