@@ -58,6 +58,7 @@ export function createFakeNotifier(phone: Phone): FakeNotifier {
         tapListener = undefined;
       };
     },
+    waitForLaunchTap: async () => undefined,
     setDeliveryHandler: handler => {
       deliveryHandler = handler;
     },

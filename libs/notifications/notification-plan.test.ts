@@ -49,8 +49,19 @@ test('an alert names the prayer, its time and the place', async () => {
     channelName: 'Najaf (preview tone)',
     target: { kind: 'adhan', prayer: 'maghrib', date: '2027-01-14' },
     prayer: 'maghrib',
+    isMutedInForeground: true,
   });
 });
+
+test.each([-5, 15])(
+  'an alert at offset %i sounds in the foreground, where no adhan plays then',
+  async offsetMin => {
+    expect(
+      (await buildPlan({ alerts: [createAlert('maghrib', { offsetMin })] }))[0]
+        .isMutedInForeground,
+    ).toBe(false);
+  },
+);
 
 test('texts use the user’s language and digits', async () => {
   expect((await buildPlan({ settings: { language: 'fa' } }))[0].body).toContain(

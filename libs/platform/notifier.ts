@@ -37,6 +37,8 @@ export interface Notifier {
   listPendingNotifications(): Promise<PendingNotification[]>;
   /** Also reports a tap that launched the app or came before the subscription. Reports each tap once. */
   subscribeToTaps(listener: (tap: NotificationTap) => void): Unsubscribe;
+  /** Resolves once a tap that has just brought the app to the foreground has been reported. */
+  waitForLaunchTap(): Promise<void>;
   /** Sets the function that runs after each delivery: on Android, in the background too. */
   setDeliveryHandler(handler: () => Promise<void>): void;
   openNotificationSettings(): Promise<void>;

@@ -21,8 +21,11 @@ export function useIsAppActive(): boolean {
   return useSyncExternalStore(appState.subscribe, appState.isActive);
 }
 
-/** Keeps the screen on while the calling component is mounted. */
-export function useKeepAwake(): void {
+/** Keeps the screen on while the calling component is mounted and `isEnabled` is true. */
+export function useKeepAwake(isEnabled = true): void {
   const { keepAwake } = useServices();
-  useEffect(() => keepAwake.acquireLock(), [keepAwake]);
+  useEffect(
+    () => (isEnabled ? keepAwake.acquireLock() : undefined),
+    [isEnabled, keepAwake],
+  );
 }

@@ -9,8 +9,11 @@ import { readNotificationData } from './notification-payload';
 
 type NotificationEvents = Pick<
   Notifier,
-  'subscribeToTaps' | 'setDeliveryHandler'
+  'subscribeToTaps' | 'waitForLaunchTap' | 'setDeliveryHandler'
 >;
+
+/** notifee holds back every event on iOS for one second. */
+const TAP_DELAY_MS = 1_500;
 
 /** Android cannot mute one notification of a channel, but removing it stops its sound. */
 async function muteForegroundAlert({ type, detail: { notification } }: Event) {
@@ -86,6 +89,8 @@ export function registerNotificationEvents(): NotificationEvents {
         listeners.delete(listener);
       };
     },
+    waitForLaunchTap: () =>
+      new Promise(resolve => setTimeout(resolve, TAP_DELAY_MS)),
     setDeliveryHandler(handler) {
       deliveryHandler = handler;
     },

@@ -19,7 +19,7 @@ const ACCENT_COLOR = '#0A7566';
 export interface NotificationData {
   fireAt: number;
   target: NotificationTarget;
-  /** An open app plays the full adhan itself, and the alert's clip would overlap it. */
+
   isMutedInForeground: boolean;
 }
 
@@ -38,8 +38,7 @@ export function buildChannel({
 export function buildNotification(planned: PlannedNotification): Notification {
   const { id, title, body, fireAt, sound, target, prayer } = planned;
   const hasSound = sound !== 'silent';
-  const isMutedInForeground =
-    target.kind === 'adhan' && sound.startsWith('adhan_');
+  const { isMutedInForeground = false } = planned;
   const data: NotificationData = { fireAt, target, isMutedInForeground };
 
   return {

@@ -43,6 +43,7 @@ const ALERT: PlannedNotification = {
   channelName: 'Adhan',
   target: { kind: 'adhan', prayer: 'fajr', date: '2099-01-01' },
   prayer: 'fajr',
+  isMutedInForeground: true,
 };
 const TAP = { id: ALERT.id, target: ALERT.target };
 
@@ -233,10 +234,10 @@ describeAndroid('on Android', () => {
     ]);
   });
 
-  test('keeps a chime that is delivered in the foreground', () => {
+  test('keeps an unmuted alert that is delivered in the foreground', () => {
     setUpNotifier().emitInForeground(EventType.DELIVERED, {
       ...ALERT,
-      sound: 'chime',
+      isMutedInForeground: false,
     });
     expect(native.cancelAllNotificationsWithIds).not.toHaveBeenCalled();
   });

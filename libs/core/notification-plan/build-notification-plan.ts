@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../dates';
 import {
+  AUTOPLAY_WINDOW_MS,
   getCallTime,
   isPastDeadline,
   listDaysAround,
@@ -82,6 +83,10 @@ function planPrayerAlert(
         ? { kind: 'adhan', prayer, date }
         : { kind: 'home' },
     prayer,
+    isMutedInForeground:
+      alert.sound === 'adhan' &&
+      offsetMin >= 0 &&
+      offsetMin * MINUTE_MS <= AUTOPLAY_WINDOW_MS,
   };
 }
 

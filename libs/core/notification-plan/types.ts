@@ -21,5 +21,7 @@ export interface PlannedNotification {
   target: NotificationTarget;
   /** Set on prayer alerts, which are time-sensitive on iOS. */
   prayer?: Prayer;
+  /** Set if an open app plays the adhan at `fireAt`, which the alert's sound would overlap. */
+  isMutedInForeground?: boolean;
   reminderId?: string;
 }

@@ -13,7 +13,7 @@ export interface PrayerOccurrence {
   date: string;
 }
 
-const AUTOPLAY_WINDOW_MS = 10 * MINUTE_MS;
+export const AUTOPLAY_WINDOW_MS = 10 * MINUTE_MS;
 
 /** Lists the prayers that were called within the ten minutes up to `now`. */
 export function listPrayersInAutoplayWindow(
@@ -28,14 +28,17 @@ export function listPrayersInAutoplayWindow(
   );
 }
 
-/** An adhan alert expires with the local day on which its autoplay window ends. */
+/** An adhan alert expires with the local day that is current ten minutes after it fires. */
 export function isAdhanAlertExpired(
   context: TimesContext,
   { prayer, date }: PrayerOccurrence,
   now: number,
+  offsetMin = 0,
 ): boolean {
   const windowEnd =
-    getCallTime(getTimesForDate(context, date), prayer) + AUTOPLAY_WINDOW_MS;
+    getCallTime(getTimesForDate(context, date), prayer) +
+    Math.max(0, offsetMin) * MINUTE_MS +
+    AUTOPLAY_WINDOW_MS;
   return (
     getLocalDate(context.timeZone, windowEnd) <
     getLocalDate(context.timeZone, now)

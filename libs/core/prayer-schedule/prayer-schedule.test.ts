@@ -136,6 +136,17 @@ describe('isAdhanAlertExpired', () => {
     ).toBe(true);
   });
 
+  test('holds for an alert that its offset delays past 00:00', () => {
+    expect(
+      isAdhanAlertExpired(
+        PARIS,
+        { prayer: 'isha', date: '2027-05-23' },
+        Date.parse('2027-05-24T00:01+02:00'),
+        30,
+      ),
+    ).toBe(false);
+  });
+
   test('holds for an Isha that falls after 00:00', () => {
     expect(
       isAdhanAlertExpired(

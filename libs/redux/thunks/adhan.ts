@@ -42,6 +42,8 @@ export function markAdhanPlayed(
 /** Resolves to the prayer whose adhan should start by itself now, and marks it as played. */
 export function claimAutomaticAdhan(): AppThunk<PrayerOccurrence | undefined> {
   return async (dispatch, getState, { services }) => {
+    // A tap plays in silent mode too, so one that has just opened the app goes first.
+    await services.notifier.waitForLaunchTap();
     const state = getState();
     const timesContext = selectTimesContext(state);
     const adhanPrayers = selectPrayerAlerts(state)
@@ -63,9 +65,17 @@ export function claimAdhanTap(
 ): AppThunk<'play' | 'duplicate' | 'expired'> {
   return async (dispatch, getState, { services }) => {
     const timesContext = selectTimesContext(getState());
+    const alert = selectPrayerAlerts(getState()).find(
+      ({ prayer }) => prayer === occurrence.prayer,
+    );
     if (
       !timesContext ||
-      isAdhanAlertExpired(timesContext, occurrence, services.clock.getNow())
+      isAdhanAlertExpired(
+        timesContext,
+        occurrence,
+        services.clock.getNow(),
+        alert?.offsetMin,
+      )
     ) {
       return 'expired';
     }

@@ -65,6 +65,29 @@ test('a tap before the prayer time waits and then plays', async () => {
   expect(listTriggers(services)).toEqual(['user']);
 });
 
+test('a countdown that ended hours ago in the background plays nothing', async () => {
+  const services = await renderApp({ now: '2027-01-14T17:27+03:00' });
+  await tapAlert(services);
+  await reopenApp(services, { now: LATE_EVENING });
+  expect([
+    listTriggers(services),
+    screen.queryByLabelText('Stop') === null,
+  ]).toEqual([[], true]);
+});
+
+test('the screen may sleep once the adhan has finished', async () => {
+  const { audioPlayer, phone } = await renderApp({ now: JUST_AFTER_MAGHRIB });
+  expect(phone.getState().keepAwakeLockCount).toBe(1);
+  act(() =>
+    audioPlayer.play.mock.lastCall[1]({
+      state: 'finished',
+      positionSec: 4,
+      durationSec: 4,
+    }),
+  );
+  expect(phone.getState().keepAwakeLockCount).toBe(0);
+});
+
 test('yesterday’s alert plays nothing', async () => {
   const services = await renderApp({ now: '2027-01-15T09:00+03:00' });
   await tapAlert(services);

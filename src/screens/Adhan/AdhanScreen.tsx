@@ -10,19 +10,16 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   AppText,
-  Button,
   CENTRED_COLUMN,
   Column,
   GradientCard,
   Shrine,
-  useCurrentMinute,
 } from '../../../libs/components';
 import {
   getCallTime,
   isPastDeadline,
 } from '../../../libs/core/prayer-schedule';
 import { useLocale } from '../../../libs/localization';
-import { useKeepAwake } from '../../../libs/platform';
 import { useActiveLocation } from '../../../libs/redux';
 import {
   LIGHT_COLORS,
@@ -32,25 +29,26 @@ import {
   ThemeContext,
   useTheme,
 } from '../../../libs/styles';
-import type { StackScreenProps } from '../../navigation/routes';
-import { Countdown } from '../shared/Countdown';
+import type { StackParams, StackScreenProps } from '../../navigation/routes';
 import { usePrayerTimes } from '../shared/use-schedule';
 import { AdhanWords } from './AdhanWords';
+import { CountdownPanel } from './CountdownPanel';
 import { PlaybackPanel } from './PlaybackPanel';
+import { useIsWaiting } from './use-is-waiting';
 
 /** On a shorter screen, the shrine is left out and the heading scrolls with the words. */
 const MIN_HEIGHT_FOR_SHRINE = 640;
 
-export function AdhanScreen({
-  route,
-  navigation,
-}: StackScreenProps<'Adhan'>): ReactElement {
-  const { prayer, date, trigger } = route.params;
+function AdhanPlayer({
+  prayer,
+  date,
+  trigger,
+}: StackParams['Adhan']): ReactElement {
   const { t, formatTime, getPlaceName, joinParts } = useLocale();
   const location = useActiveLocation();
   const times = usePrayerTimes(date);
   const callTime = getCallTime(times, prayer);
-  const isWaiting = useCurrentMinute() < callTime;
+  const isWaiting = useIsWaiting(callTime);
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const isFocused = useIsFocused();
@@ -60,7 +58,6 @@ export function AdhanScreen({
     () => ({ ...appTheme, colors: LIGHT_COLORS }),
     [appTheme],
   );
-  useKeepAwake();
 
   const time = isPastDeadline(times, prayer)
     ? t('home.prayBefore', {
@@ -119,36 +116,24 @@ export function AdhanScreen({
       >
         <Column gap={14} style={[CENTRED_COLUMN, styles.controls]}>
           {isWaiting ? (
-            <>
-              <Column accessible>
-                <AppText color="onGradient" align="center">
-                  {t('adhan.startsIn')}
-                </AppText>
-                <Countdown
-                  epochMs={callTime}
-                  variant="title"
-                  color="gold"
-                  align="center"
-                />
-              </Column>
-              <Button
-                variant="surface"
-                icon="stop"
-                label={t('adhan.stop')}
-                onPress={navigation.goBack}
-              />
-            </>
+            <CountdownPanel callTime={callTime} />
           ) : (
-            <PlaybackPanel
-              key={`${date}:${prayer}:${trigger}`}
-              prayer={prayer}
-              date={date}
-              trigger={trigger}
-            />
+            <PlaybackPanel prayer={prayer} date={date} trigger={trigger} />
           )}
         </Column>
       </View>
     </ThemeContext>
+  );
+}
+
+export function AdhanScreen({
+  route: { params },
+}: StackScreenProps<'Adhan'>): ReactElement {
+  return (
+    <AdhanPlayer
+      key={`${params.date}:${params.prayer}:${params.trigger}`}
+      {...params}
+    />
   );
 }
 

@@ -8,7 +8,11 @@ import {
   Row,
 } from '../../../libs/components';
 import { useLocale } from '../../../libs/localization';
-import { useServices, type PlaybackStatus } from '../../../libs/platform';
+import {
+  useKeepAwake,
+  useServices,
+  type PlaybackStatus,
+} from '../../../libs/platform';
 import { markAdhanPlayed, useAppDispatch } from '../../../libs/redux';
 import type { StackParams } from '../../navigation/routes';
 import { useVoices } from '../Voices/use-voices';
@@ -42,6 +46,7 @@ export function PlaybackPanel({
   }, [audioPlayer, date, dispatch, prayer, request]);
 
   const { state, positionSec, durationSec } = status;
+  useKeepAwake(state === 'playing');
   const hasEnded = state === 'finished' || state === 'interrupted';
   return (
     <>
