@@ -232,6 +232,16 @@ export const SCENARIOS: Record<string, Scenario> = {
       press(({ t }) => [t('reader.jump')]),
     ),
   },
+  'reader-numbered-index': {
+    run: runInOrder(
+      openText('dua-jawshan-kabir'),
+      press(({ t }) => [t('reader.jump')]),
+    ),
+  },
+  'reader-below': {
+    options: { settings: { translationMode: 'below' } },
+    run: runInOrder(openText('ramadan-day-01'), scroll(20_000)),
+  },
   'reader-counter': {
     run: runInOrder(
       openText('ziyarat-ashura'),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppText, Card, Icon, Row } from '../../../libs/components';
+import { getEventStrings } from '../../../libs/content';
 import { isFastingSeason, RAMADAN } from '../../../libs/core/calendar';
 import { convertToHijri } from '../../../libs/core/hijri';
 import type { PrayerTimes } from '../../../libs/core/prayer-times';
@@ -14,27 +15,27 @@ export function FastingCard({
   date: string;
   times: PrayerTimes;
 }): ReactElement | null {
-  const { t, formatTime, joinParts } = useLocale();
+  const { t, language, formatTime, joinParts } = useLocale();
   const { timeZone } = useActiveLocation();
   const hijriDate = convertToHijri(date, useSetting('hijriOffset'));
   if (!isFastingSeason(hijriDate)) {
     return null;
   }
+  // In this season, day 1 is that of Ramadan or Eid al-Fitr. A calculated date must not start or end a fast.
+  const needsMoonSighting = hijriDate.day === 1;
+  const titleOutsideRamadan = needsMoonSighting
+    ? getEventStrings('eid-al-fitr', language).title
+    : t('home.fastingTitle');
   const title =
     hijriDate.month === RAMADAN
       ? t('home.ramadanDay', { day: hijriDate.day })
-      : t('home.fastingTitle');
+      : titleOutsideRamadan;
   return (
     <Card background="highlightTint" style={{ paddingVertical: 12, gap: 6 }}>
       <Row gap={6} style={{ justifyContent: 'center' }}>
         <Icon name="star-crescent" size={18} color="highlight" />
         <AppText variant="label" color="highlight">
-          {joinParts([
-            title,
-            hijriDate.month === RAMADAN &&
-              hijriDate.day === 1 &&
-              t('calendar.moonSighting'),
-          ])}
+          {joinParts([title, needsMoonSighting && t('calendar.moonSighting')])}
         </AppText>
       </Row>
       <Figures

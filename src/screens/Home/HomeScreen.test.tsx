@@ -96,6 +96,13 @@ test('Eid is expected, subject to moon sighting', async () => {
   ).toBeOnTheScreen();
 });
 
+test('on the calculated 1 Shawwal the fasting card says that Eid is only expected', async () => {
+  await renderApp({ now: '2027-03-10T09:00+03:00' });
+  expect(
+    screen.getByText('Eid al-Fitr · expected, subject to moon sighting'),
+  ).toBeOnTheScreen();
+});
+
 test('Home does not wait for the GPS', async () => {
   const services = await createTestServices({
     settings: { locationMode: 'auto' },
