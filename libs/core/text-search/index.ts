@@ -38,7 +38,16 @@ function rankTitle(
   if (searchKeys.includes(wholeQuery)) {
     return 2;
   }
-  return words.every(word => searchKeys.includes(word)) ? 3 : undefined;
+  const hasAllWords = (text: string): boolean =>
+    words.every(word => text.includes(word));
+  if (!hasAllWords(searchKeys)) {
+    return undefined;
+  }
+  // The words in another order are as good as an exact match if they make up a whole name.
+  const isWholeName = searchKeys
+    .split('|')
+    .some(name => name.length === words.join('').length && hasAllWords(name));
+  return isWholeName ? 0 : 3;
 }
 
 /** Returns the matching `titles`, the best first. Ties keep their order. */
