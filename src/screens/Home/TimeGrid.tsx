@@ -122,7 +122,7 @@ function TimeTile({
         <View style={styles.timeRow}>
           <AppText
             variant="heading"
-            scale={1.06}
+            scale={dayPeriod ? 0.94 : 1.06}
             isTabular
             color={look.text}
             weight={alert ? 'bold' : 'regular'}

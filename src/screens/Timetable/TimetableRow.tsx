@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { AppText, Column, Row } from '../../../libs/components';
 import type { DayTimes } from '../../../libs/core/prayer-schedule';
 import { TIME_NAMES, type TimeName } from '../../../libs/core/prayer-times';
@@ -12,10 +12,14 @@ const COLUMNS: TimeName[][] = [
   ['fajr', 'imsak'],
   ['sunrise'],
   ['dhuhr', 'asr'],
-  ['sunset'],
-  ['maghrib', 'isha'],
-  ['midnight'],
+  ['maghrib', 'sunset'],
+  ['isha', 'midnight'],
 ];
+
+/** Isha's column is wider, because "midnight" is the longest heading in most languages. */
+function getColumnStyle(mainName: TimeName): ViewStyle {
+  return { flex: mainName === 'isha' ? 1.25 : 1 };
+}
 
 export function TimetableHeader(): ReactElement | null {
   const { t } = useLocale();
@@ -33,7 +37,7 @@ export function TimetableHeader(): ReactElement | null {
         {t('timetable.day')}
       </AppText>
       {COLUMNS.map(names => (
-        <Column key={names[0]} isFlexible>
+        <Column key={names[0]} style={getColumnStyle(names[0])}>
           {names.map((name, index) => (
             <AppText
               key={name}
@@ -132,7 +136,7 @@ export function TimetableRow({
         </AppText>
       </Column>
       {COLUMNS.map(([mainName, secondName]) => (
-        <Column key={mainName} isFlexible>
+        <Column key={mainName} style={getColumnStyle(mainName)}>
           <AppText
             variant="caption"
             maxFontScale={1}
@@ -166,7 +170,7 @@ const styles = StyleSheet.create({
     paddingEnd: 2,
     paddingVertical: 8,
   },
-  dayCell: { width: 60 },
+  dayCell: { width: 56 },
   block: { padding: 16 },
   line: { justifyContent: 'space-between' },
 });
