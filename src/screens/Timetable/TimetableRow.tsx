@@ -16,9 +16,13 @@ const COLUMNS: TimeName[][] = [
   ['isha', 'midnight'],
 ];
 
-/** Isha's column is wider, because "midnight" is the longest heading in most languages. */
+/** "Sunrise" and "midnight" are the longest headings in most languages. */
+const COLUMN_WEIGHTS: Partial<Record<TimeName, number>> = {
+  sunrise: 1.15,
+  isha: 1.3,
+};
 function getColumnStyle(mainName: TimeName): ViewStyle {
-  return { flex: mainName === 'isha' ? 1.25 : 1 };
+  return { flex: COLUMN_WEIGHTS[mainName] ?? 1 };
 }
 
 export function TimetableHeader(): ReactElement | null {
