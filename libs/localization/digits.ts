@@ -1,5 +1,5 @@
 import type { Language } from '../core/language';
-import { convertDigitsToAscii } from '../core/search/digits';
+import { convertDigitsToAscii } from '../core/search';
 
 export type DigitStyle = 'latin' | 'local';
 

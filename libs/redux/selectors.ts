@@ -4,7 +4,8 @@ import {
   WORSHIP_KINDS,
   type MissedWorship,
 } from '../core/missed-worship';
-import { withDefaultAlerts } from '../core/notification-plan';
+import { withDefaultAlerts, type PrayerAlert } from '../core/notification-plan';
+import { PRAYERS, type Prayer } from '../core/prayer-times';
 import {
   createTasbihCounter,
   type TasbihCounter,
@@ -13,6 +14,7 @@ import {
 import {
   createTimesContext,
   findActiveLocation,
+  type QuizResult,
   type SavedLocation,
 } from '../database';
 import type { RootState } from './types';
@@ -63,6 +65,13 @@ export const selectPrayerAlerts = createSelector(
   withDefaultAlerts,
 );
 
+export function selectPrayerAlert(
+  state: RootState,
+  prayer: Prayer,
+): PrayerAlert {
+  return selectPrayerAlerts(state)[PRAYERS.indexOf(prayer)];
+}
+
 export const selectMissedWorship = createSelector(
   [(state: RootState) => state.userData.missedWorship],
   (stored): MissedWorship[] =>
@@ -91,3 +100,10 @@ export const selectTasbihCounter = createSelector(
   (stored, mode): TasbihCounter =>
     stored.find(counter => counter.mode === mode) ?? createTasbihCounter(mode),
 );
+
+export function selectQuizResult(
+  { userData }: RootState,
+  chapterId: string,
+): QuizResult | undefined {
+  return userData.quizResults.find(result => result.chapterId === chapterId);
+}

@@ -43,8 +43,8 @@ export interface PlanInput extends ReminderContext {
 }
 
 function compareFireTimes(
-  first: PlannedNotification,
-  second: PlannedNotification,
+  first: { fireAt: number },
+  second: { fireAt: number },
 ): number {
   return first.fireAt - second.fireAt;
 }
@@ -126,7 +126,7 @@ function planReminders(
         ...occurrence,
       })),
     )
-    .sort((first, second) => first.fireAt - second.fireAt)
+    .sort(compareFireTimes)
     .slice(0, slotCount)
     .map(({ reminder, subject, date, fireAt }) => ({
       id: `reminder:${reminder.id}:${date}`,

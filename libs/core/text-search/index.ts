@@ -112,7 +112,7 @@ export function isPhraseQuery(query: string): boolean {
   );
 }
 
-/** Finds the first place in each text at which `query` occurs. */
+/** Finds the first segment of each text in which `query` occurs. */
 export function searchPhrase(
   index: PhraseIndexEntry[],
   query: string,

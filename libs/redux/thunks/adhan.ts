@@ -4,7 +4,11 @@ import {
   listPrayersInAutoplayWindow,
   type PrayerOccurrence,
 } from '../../core/prayer-schedule';
-import { selectPrayerAlerts, selectTimesContext } from '../selectors';
+import {
+  selectPrayerAlert,
+  selectPrayerAlerts,
+  selectTimesContext,
+} from '../selectors';
 import type { AppThunk } from '../types';
 
 const RECORD_LIFETIME_MS = 3 * DAY_MS;
@@ -65,16 +69,14 @@ export function claimAdhanTap(
 ): AppThunk<'play' | 'duplicate' | 'expired'> {
   return async (dispatch, getState, { services }) => {
     const timesContext = selectTimesContext(getState());
-    const alert = selectPrayerAlerts(getState()).find(
-      ({ prayer }) => prayer === occurrence.prayer,
-    );
+    const { offsetMin } = selectPrayerAlert(getState(), occurrence.prayer);
     if (
       !timesContext ||
       isAdhanAlertExpired(
         timesContext,
         occurrence,
         services.clock.getNow(),
-        alert?.offsetMin,
+        offsetMin,
       )
     ) {
       return 'expired';

@@ -1,3 +1,4 @@
+import { selectQuizResult } from '../selectors';
 import type { AppThunk } from '../types';
 import { writeTable } from './write';
 
@@ -17,10 +18,8 @@ export function recordQuizScore(
   score: number,
   total: number,
 ): AppThunk<boolean> {
-  return writeTable('quizResults', (repository, { userData }, now) => {
-    const previousBest =
-      userData.quizResults.find(result => result.chapterId === chapterId)
-        ?.best ?? 0;
+  return writeTable('quizResults', (repository, state, now) => {
+    const previousBest = selectQuizResult(state, chapterId)?.best ?? 0;
     return repository.save({
       chapterId,
       best: Math.max(score, previousBest),

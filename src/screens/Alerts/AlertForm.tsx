@@ -11,12 +11,12 @@ import {
   ALERT_SOUNDS,
   MAX_ALERT_OFFSET_MIN,
 } from '../../../libs/core/notification-plan';
-import { PRAYERS, type Prayer } from '../../../libs/core/prayer-times';
+import type { Prayer } from '../../../libs/core/prayer-times';
 import { useLocale } from '../../../libs/localization';
 import {
   savePrayerAlert,
   selectCanNotify,
-  selectPrayerAlerts,
+  selectPrayerAlert,
   useAppDispatch,
   useAppSelector,
 } from '../../../libs/redux';
@@ -29,7 +29,7 @@ export function AlertForm({ prayer }: { prayer: Prayer }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const canNotify = useAppSelector(selectCanNotify);
-  const alert = useAppSelector(selectPrayerAlerts)[PRAYERS.indexOf(prayer)];
+  const alert = useAppSelector(state => selectPrayerAlert(state, prayer));
   return (
     <>
       <NotifierBanner />

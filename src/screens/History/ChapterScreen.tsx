@@ -12,7 +12,11 @@ import {
 } from '../../../libs/components';
 import { listChapters, listPersons, loadChapter } from '../../../libs/content';
 import { useLocale } from '../../../libs/localization';
-import { useAppSelector, useSetting } from '../../../libs/redux';
+import {
+  selectQuizResult,
+  useAppSelector,
+  useSetting,
+} from '../../../libs/redux';
 import { useTheme } from '../../../libs/styles';
 import type { StackScreenProps } from '../../navigation/routes';
 import { DisplaySheet } from '../Reader/DisplaySheet';
@@ -38,11 +42,7 @@ export function ChapterScreen({
   const { colors } = useTheme();
   const textScale = useSetting('textScale');
   const tracker = useReadingTracker(chapterId);
-  const result = useAppSelector(state =>
-    state.userData.quizResults.find(
-      quizResult => quizResult.chapterId === chapterId,
-    ),
-  );
+  const result = useAppSelector(state => selectQuizResult(state, chapterId));
   const [isSizeSheetOpen, setIsSizeSheetOpen] = useState(false);
   const chapter = useMemo(
     () => loadChapter(chapterId, language),

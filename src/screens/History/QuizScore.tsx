@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText, Badge, Column } from '../../../libs/components';
 import { useLocale } from '../../../libs/localization';
-import { useAppSelector } from '../../../libs/redux';
+import { selectQuizResult, useAppSelector } from '../../../libs/redux';
 import { ProgressRing } from '../shared/ProgressRing';
 import { formatBestScore } from './format-history';
 
@@ -16,11 +16,7 @@ export function QuizScore({
 }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const result = useAppSelector(state =>
-    state.userData.quizResults.find(
-      quizResult => quizResult.chapterId === chapterId,
-    ),
-  );
+  const result = useAppSelector(state => selectQuizResult(state, chapterId));
   return (
     <Column gap={16} style={{ alignItems: 'center', paddingBottom: 24 }}>
       <AppText role="heading" variant="heading">

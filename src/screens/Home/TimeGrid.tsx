@@ -64,29 +64,29 @@ function TimeTile({
       }),
     times[name].isAdjusted && t('home.adjusted'),
   ]);
-  const prayerLook = {
+  const prayerPalette = {
     background: colors.surface,
     box: colors.accentTint,
     icon: 'accent',
     text: 'text',
     detail: 'textSecondary',
   } as const;
-  const nextLook = {
+  const nextPalette = {
     background: colors.accent,
     box: TRANSLUCENT_WHITE,
     icon: 'onAccent',
     text: 'onAccent',
     detail: 'onAccent',
   } as const;
-  const markerLook = {
+  const markerPalette = {
     background: colors.surfaceMuted,
     box: 'transparent',
     icon: 'textSecondary',
     text: 'textSecondary',
     detail: 'textSecondary',
   } as const;
-  const restingLook = alert ? prayerLook : markerLook;
-  const look = isNext ? nextLook : restingLook;
+  const restingPalette = alert ? prayerPalette : markerPalette;
+  const palette = isNext ? nextPalette : restingPalette;
 
   return (
     <Touchable
@@ -103,18 +103,18 @@ function TimeTile({
         styles.tile,
         {
           flexBasis: isSingleColumn ? '100%' : '45%',
-          backgroundColor: look.background,
+          backgroundColor: palette.background,
         },
         alert && { boxShadow: cardShadow },
       ]}
     >
-      <TintedBox size={34} backgroundColor={look.box}>
-        <Icon name={TIME_ICONS[name]} size={20} color={look.icon} />
+      <TintedBox size={34} backgroundColor={palette.box}>
+        <Icon name={TIME_ICONS[name]} size={20} color={palette.icon} />
       </TintedBox>
       <Column isFlexible>
         <AppText
           variant="caption"
-          color={look.text}
+          color={palette.text}
           weight={alert ? 'semibold' : 'regular'}
         >
           {title}
@@ -124,13 +124,13 @@ function TimeTile({
             variant="heading"
             scale={dayPeriod ? 0.94 : 1.06}
             isTabular
-            color={look.text}
+            color={palette.text}
             weight={alert ? 'bold' : 'regular'}
           >
             {clock}
           </AppText>
           {dayPeriod ? (
-            <AppText variant="tiny" color={look.text}>
+            <AppText variant="tiny" color={palette.text}>
               {dayPeriod}
             </AppText>
           ) : null}
@@ -139,12 +139,12 @@ function TimeTile({
             <Icon
               name={getAlertIcon(alert, canNotify)}
               size={17}
-              color={look.detail}
+              color={palette.detail}
             />
           )}
         </View>
         {note ? (
-          <AppText variant="tiny" color={look.detail}>
+          <AppText variant="tiny" color={palette.detail}>
             {note}
           </AppText>
         ) : null}
