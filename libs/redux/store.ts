@@ -44,6 +44,7 @@ export function createAppStore(services: Services): AppStore {
     services,
     storage: createStorage(services),
     writeMutex: new Mutex(),
+    unstoredAdhanRecordIds: new Set(),
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch>();
   listeners.startListening({

@@ -19,6 +19,8 @@ export interface ThunkContext {
   storage: Storage;
   /** Serializes writes, so that each reads the result of the one before. */
   writeMutex: Mutex;
+  /** The ids of adhan records that could not be stored, as on a full disk. */
+  unstoredAdhanRecordIds: Set<string>;
 }
 
 export type AppThunk<Result = void> = ThunkAction<

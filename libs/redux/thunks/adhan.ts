@@ -18,21 +18,28 @@ function claimRecord(
   kind: 'played' | 'tapped',
   { date, prayer }: PrayerOccurrence,
 ): AppThunk<boolean> {
-  return (_dispatch, _getState, { services, storage, writeMutex }) =>
+  return (
+    _dispatch,
+    _getState,
+    { services, storage, writeMutex, unstoredAdhanRecordIds },
+  ) =>
     writeMutex.runExclusive(async () => {
       const id = `${kind}:${date}:${prayer}`;
       const now = services.clock.getNow();
       const records = await storage.adhanRecords.listAll();
-      if (records.some(record => record.id === id)) {
+      if (
+        unstoredAdhanRecordIds.has(id) ||
+        records.some(record => record.id === id)
+      ) {
         return false;
       }
       const recentRecords = records.filter(
         ({ createdAt }) => now - createdAt < RECORD_LIFETIME_MS,
       );
-      // A full disk must not silence the adhan, so the claim stands even if it cannot be stored.
+      // A full disk must neither silence the adhan nor repeat it, so the claim is then kept in memory.
       await storage.adhanRecords
         .replaceAll([...recentRecords, { id, createdAt: now }])
-        .catch(() => undefined);
+        .catch(() => unstoredAdhanRecordIds.add(id));
       return true;
     });
 }

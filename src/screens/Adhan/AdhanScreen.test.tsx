@@ -113,6 +113,14 @@ test('opening the app after the window plays nothing', async () => {
   expect(listTriggers(services)).toEqual([]);
 });
 
+test('on a full disk, a stopped adhan does not start again within the window', async () => {
+  const services = await renderApp();
+  await reopenApp(services, { now: JUST_AFTER_MAGHRIB, isDiskFull: true });
+  await pressControls('Stop');
+  await reopenApp(services, { now: '2027-01-14T17:41+03:00' });
+  expect(listTriggers(services)).toEqual(['automatic']);
+});
+
 test('a muted day plays nothing', async () => {
   expect(
     listTriggers(
